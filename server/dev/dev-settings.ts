@@ -1,0 +1,18 @@
+import { parseSettings, type Settings } from '../src/config/settings.js';
+
+export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/kaingam_dev';
+
+/** The settings of `environment`, with a development default for each required one. */
+export function getDevSettings(environment: Record<string, string | undefined>): Settings {
+  return parseSettings({
+    DATABASE_URL: DEFAULT_DATABASE_URL,
+    JWT_SECRET: 'development-only-secret-of-32-characters',
+    PUBLIC_URL: `http://localhost:${environment.PORT ?? 3000}`,
+    SUPPORT_EMAIL: 'support@kaingam.example',
+    MEDIA_DIRECTORY: '.data/media',
+    SMTP_URL: 'smtp://localhost',
+    MAIL_FROM: 'KaiNgam <no-reply@kaingam.example>',
+    LOG_LEVEL: 'warn',
+    ...environment,
+  });
+}

@@ -1,0 +1,32 @@
+import type { DynamicModule, Type } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import helmet from 'helmet';
+import { AppModule } from './app.module.js';
+import { MAX_PAYLOAD_BYTES } from './common/limits.js';
+import type { AppOptions } from './config/app-options.js';
+import { NestLogger } from './logging/nest-logger.js';
+import { createRequestLogger } from './logging/request-logger.js';
+import { PostgresIoAdapter } from './realtime/postgres-io.adapter.js';
+
+/** Builds the application that every entry point and the tests run. */
+export async function createApp(
+  options: AppOptions,
+  additionalModules: (DynamicModule | Type)[] = [],
+): Promise<NestExpressApplication> {
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.register(options, additionalModules),
+    {
+      logger: new NestLogger(options.logger),
+      bodyParser: false,
+      abortOnError: false,
+    },
+  );
+  app.set('trust proxy', options.settings.TRUST_PROXY_HOPS);
+  app.use(createRequestLogger(options.logger));
+  // Link previews embed the public photos from other origins.
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.useBodyParser('json', { limit: MAX_PAYLOAD_BYTES });
+  app.useWebSocketAdapter(new PostgresIoAdapter(app, options.settings.DATABASE_URL));
+  return app;
+}

@@ -1,0 +1,3 @@
+export const MATCH_ERRORS = {
+  chat_read_only: 409,
+} as const;

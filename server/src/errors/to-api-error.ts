@@ -1,0 +1,26 @@
+import { HttpException, Logger } from '@nestjs/common';
+import { ApiError, type ErrorCode } from './api-error.js';
+
+const logger = new Logger('UnhandledError');
+
+const CODE_BY_CLIENT_ERROR_STATUS: Record<number, ErrorCode> = {
+  404: 'not_found',
+  413: 'payload_too_large',
+  416: 'range_not_satisfiable',
+};
+
+/** Nest throws `HttpException`; Express middleware throws errors with a `status` property. */
+function getHttpStatus(error: Error): number {
+  if (error instanceof HttpException) return error.getStatus();
+  return 'status' in error && typeof error.status === 'number' ? error.status : 500;
+}
+
+/** Maps any thrown value to the error that the client receives, and logs the unexpected ones. */
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof Error && getHttpStatus(error) < 500) {
+    return new ApiError(CODE_BY_CLIENT_ERROR_STATUS[getHttpStatus(error)] ?? 'bad_request', error.message);
+  }
+  logger.error(error);
+  return new ApiError('internal_error', 'Internal server error');
+}

@@ -1,0 +1,28 @@
+import { generateRandomCode } from './auth/generate-random-code.js';
+import { exitWithError } from './common/exit-with-error.js';
+import { parseSettings } from './config/settings.js';
+import { createApp } from './create-app.js';
+import { connectClient } from './database/connect-client.js';
+import { createLogger } from './logging/create-logger.js';
+import { buildRateLimits } from './rate-limits/rate-limits.js';
+import { SmtpMailSender } from './senders/smtp-mail-sender.js';
+
+async function startServer(): Promise<void> {
+  const settings = parseSettings(process.env);
+  const client = await connectClient(settings.DATABASE_URL);
+  await client.end();
+
+  const app = await createApp({
+    settings,
+    logger: createLogger(settings.LOG_LEVEL),
+    mailSender: new SmtpMailSender(settings.SMTP_URL, settings.MAIL_FROM),
+    smsSender: null,
+    pushSender: null,
+    generateCode: generateRandomCode,
+    rateLimits: buildRateLimits(settings),
+  });
+  app.enableShutdownHooks();
+  await app.listen(settings.PORT, settings.HOST);
+}
+
+await startServer().catch(exitWithError);

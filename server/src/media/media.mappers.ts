@@ -1,0 +1,26 @@
+import type { Media, MediaPurpose } from './media.entity.js';
+import type { MediaDto } from './media.schemas.js';
+
+export const MEDIA_FILE_NAMES = ['full.webp', 'card.webp', 'thumbnail.webp', 'video.mp4'] as const;
+export type MediaFileName = (typeof MEDIA_FILE_NAMES)[number];
+
+export type MediaRow = Pick<Media, 'id' | 'kind' | 'thumbhash' | 'width' | 'height' | 'durationSec'>;
+
+/** Chat images have a route of their own, which needs the access token of a member of the match. */
+export function getMediaUrl(purpose: MediaPurpose, mediaId: string, fileName: MediaFileName): string {
+  return `/${purpose === 'message' ? 'chat-media' : 'media'}/${mediaId}/${fileName}`;
+}
+
+export function toMediaDto(media: MediaRow, purpose: MediaPurpose): MediaDto {
+  return {
+    id: media.id,
+    kind: media.kind,
+    url: getMediaUrl(purpose, media.id, media.kind === 'video' ? 'video.mp4' : 'full.webp'),
+    cardUrl: getMediaUrl(purpose, media.id, 'card.webp'),
+    thumbnailUrl: getMediaUrl(purpose, media.id, 'thumbnail.webp'),
+    thumbhash: media.thumbhash,
+    width: media.width,
+    height: media.height,
+    durationSec: media.durationSec,
+  };
+}

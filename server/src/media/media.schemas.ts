@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { idSchema } from '../common/field.schemas.js';
+import { MEDIA_KINDS, MEDIA_PURPOSES } from './media.entity.js';
+
+const mediaKindSchema = z.enum(MEDIA_KINDS).meta({ id: 'MediaKind' });
+
+export const mediaSchema = z
+  .object({
+    id: idSchema,
+    kind: mediaKindSchema,
+    url: z.string().describe('The full-size photo or the video, relative to the API address'),
+    cardUrl: z.string().describe("The card-size photo or the video's poster frame"),
+    thumbnailUrl: z.string(),
+    thumbhash: z.string(),
+    width: z.int(),
+    height: z.int(),
+    durationSec: z.int().nullable(),
+  })
+  .meta({ id: 'Media' });
+export type MediaDto = z.infer<typeof mediaSchema>;
+
+export const createUploadRequestSchema = z
+  .object({
+    kind: mediaKindSchema,
+    purpose: z.enum(MEDIA_PURPOSES).meta({ id: 'MediaPurpose' }),
+    posterMediaId: idSchema.optional().describe("An uploaded photo to use as the video's poster frame"),
+  })
+  .meta({ id: 'CreateUploadRequest' });
+export type CreateUploadRequest = z.infer<typeof createUploadRequestSchema>;
+
+export const uploadTargetSchema = z
+  .object({ id: idSchema, uploadUrl: z.string() })
+  .meta({ id: 'UploadTarget' });
+export type UploadTargetDto = z.infer<typeof uploadTargetSchema>;
