@@ -38,6 +38,16 @@ export type ChickenDto = z.infer<typeof chickenSchema>;
 
 export const chickenPageSchema = createPageSchema('ChickenPage', chickenSchema);
 
+export const ownChickenPageSchema = z
+  .object({
+    items: z.array(chickenSchema),
+    nextCursor: z.string().nullable(),
+    totalCount: z.int().describe("The number of the caller's chickens, whatever the filters"),
+    totalLikeCount: z.int().describe("The likes of all the caller's chickens, whatever the filters"),
+  })
+  .meta({ id: 'OwnChickenPage' });
+export type OwnChickenPageDto = z.infer<typeof ownChickenPageSchema>;
+
 export const chickenSummarySchema = z
   .object({ id: idSchema, name: z.string(), sex: sexSchema, cover: mediaSchema })
   .meta({ id: 'ChickenSummary' });
