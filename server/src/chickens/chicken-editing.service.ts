@@ -23,7 +23,8 @@ export class ChickenEditingService {
         lock: { mode: 'for_no_key_update' },
       });
       const existingChicken = await manager.findOneBy(Chicken, { ownerId, clientId: fields.clientId });
-      if (existingChicken) return getChickenById(selectReadableChickens(manager, ownerId), existingChicken.id);
+      if (existingChicken)
+        return getChickenById(selectReadableChickens(manager, ownerId), existingChicken.id);
 
       await this.assertBelowChickenLimit(manager, ownerId);
       const chicken = await manager.save(Chicken, {
@@ -38,7 +39,11 @@ export class ChickenEditingService {
     });
   }
 
-  updateChicken(ownerId: string, chickenId: string, { mediaIds, ...fields }: UpdateChickenRequest): Promise<ChickenDto> {
+  updateChicken(
+    ownerId: string,
+    chickenId: string,
+    { mediaIds, ...fields }: UpdateChickenRequest,
+  ): Promise<ChickenDto> {
     if (fields.hatchDate) assertHatchDateNotInFuture(fields.hatchDate);
     return this.manager.transaction(async (manager) => {
       const chicken = await this.lockOwnChicken(manager, ownerId, chickenId);
@@ -64,7 +69,10 @@ export class ChickenEditingService {
   private async assertBelowChickenLimit(manager: EntityManager, ownerId: string): Promise<void> {
     const chickenCount = await manager.countBy(Chicken, { ownerId, status: Not('deleted') });
     if (chickenCount >= LIMITS.chickensPerUser) {
-      throw new ApiError('chicken_limit_reached', `A user can have at most ${LIMITS.chickensPerUser} chickens`);
+      throw new ApiError(
+        'chicken_limit_reached',
+        `A user can have at most ${LIMITS.chickensPerUser} chickens`,
+      );
     }
   }
 

@@ -27,7 +27,9 @@ const chickenFieldsSchema = z.object({
 });
 
 export const createChickenRequestSchema = chickenFieldsSchema
-  .extend({ clientId: idSchema.describe('A repeated request returns the chicken that the first one created') })
+  .extend({
+    clientId: idSchema.describe('A repeated request returns the chicken that the first one created'),
+  })
   .meta({ id: 'CreateChickenRequest' });
 export type CreateChickenRequest = z.infer<typeof createChickenRequestSchema>;
 
@@ -37,7 +39,9 @@ export const updateChickenRequestSchema = chickenFieldsSchema
 export type UpdateChickenRequest = z.infer<typeof updateChickenRequestSchema>;
 
 export const ownChickensQuerySchema = pageQuerySchema.extend({
-  query: createTextSchema(0, LIMITS.searchQueryMaxLength).optional().describe('Part of a name or band number'),
+  query: createTextSchema(0, LIMITS.searchQueryMaxLength)
+    .optional()
+    .describe('Part of a name or band number'),
   sex: sexSchema.optional(),
 });
 export type OwnChickensQuery = z.infer<typeof ownChickensQuerySchema>;

@@ -4,7 +4,11 @@ import { FieldError } from '../errors/api-error.js';
 export function assertHatchDateNotInFuture(hatchDate: string): void {
   const today = getBangkokToday();
   if (hatchDate > today) {
-    throw new FieldError('hatch_date_in_future', 'hatchDate', `${hatchDate} is after ${today} in Asia/Bangkok`);
+    throw new FieldError(
+      'hatch_date_in_future',
+      'hatchDate',
+      `${hatchDate} is after ${today} in Asia/Bangkok`,
+    );
   }
 }
 

@@ -10,7 +10,12 @@ import {
   type UpdateChickenRequest,
   updateChickenRequestSchema,
 } from './chicken-requests.schemas.js';
-import { type ChickenDto, chickenSchema, type OwnChickenPageDto, ownChickenPageSchema } from './chickens.schemas.js';
+import {
+  type ChickenDto,
+  chickenSchema,
+  type OwnChickenPageDto,
+  ownChickenPageSchema,
+} from './chickens.schemas.js';
 import { ChickensService } from './chickens.service.js';
 
 @Controller()

@@ -17,8 +17,13 @@ export class ChickensService {
     return getChickenById(selectReadableChickens(this.manager, viewerId), chickenId);
   }
 
-  async listOwnChickens(ownerId: string, { cursor, query, sex }: OwnChickensQuery): Promise<OwnChickenPageDto> {
-    const chickenQuery = selectReadableChickens(this.manager, ownerId).andWhere('chicken.ownerId = :viewerId');
+  async listOwnChickens(
+    ownerId: string,
+    { cursor, query, sex }: OwnChickensQuery,
+  ): Promise<OwnChickenPageDto> {
+    const chickenQuery = selectReadableChickens(this.manager, ownerId).andWhere(
+      'chicken.ownerId = :viewerId',
+    );
     if (sex) chickenQuery.andWhere('chicken.sex = :sex', { sex });
     if (query) chickenQuery.andWhere(NAME_OR_BAND_NUMBER_CONDITION, { query });
 

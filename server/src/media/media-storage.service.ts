@@ -2,7 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { SETTINGS, type Settings } from '../config/settings.js';
-import type { MediaFileName } from './media.mappers.js';
+import type { MediaFileName } from './media.schemas.js';
 
 /** The layout of the media directory: `<first two characters of the id>/<id>/<file name>`. */
 @Injectable()

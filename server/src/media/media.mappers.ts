@@ -1,8 +1,5 @@
 import type { Media, MediaPurpose } from './media.entity.js';
-import type { MediaDto } from './media.schemas.js';
-
-export const MEDIA_FILE_NAMES = ['full.webp', 'card.webp', 'thumbnail.webp', 'video.mp4'] as const;
-export type MediaFileName = (typeof MEDIA_FILE_NAMES)[number];
+import type { MediaDto, MediaFileName } from './media.schemas.js';
 
 export type MediaRow = Pick<Media, 'id' | 'kind' | 'thumbhash' | 'width' | 'height' | 'durationSec'>;
 

@@ -4,6 +4,9 @@ import { MEDIA_KINDS, MEDIA_PURPOSES } from './media.entity.js';
 
 const mediaKindSchema = z.enum(MEDIA_KINDS).meta({ id: 'MediaKind' });
 
+export const mediaFileNameSchema = z.enum(['full.webp', 'card.webp', 'thumbnail.webp', 'video.mp4']);
+export type MediaFileName = z.infer<typeof mediaFileNameSchema>;
+
 export const mediaSchema = z
   .object({
     id: idSchema,
