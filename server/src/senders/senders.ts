@@ -13,16 +13,22 @@ export interface SmsSender {
   send(to: string, text: string): Promise<void>;
 }
 
+export const PUSH_PLATFORMS = ['ios', 'android'] as const;
+export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
+
+export const NOTIFICATION_CHANNELS = ['matches', 'messages', 'viewings', 'records'] as const;
+export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
+
 export interface PushToken {
   token: string;
-  platform: 'ios' | 'android';
+  platform: PushPlatform;
 }
 
 export interface PushPayload {
   title: string;
   body: string;
   /** The id of the Android notification channel. Each has a toggle in the user's settings. */
-  channel: 'matches' | 'messages' | 'viewings' | 'records';
+  channel: NotificationChannel;
   /** The app route that a tap opens, for example `/chat/<matchId>`. */
   path: string;
 }

@@ -1,0 +1,13 @@
+import type { NotificationChannel } from '../senders/senders.js';
+import type { User } from '../users/user.entity.js';
+
+const TOGGLE_BY_CHANNEL = {
+  matches: 'notifyMatches',
+  messages: 'notifyMessages',
+  viewings: 'notifyViewings',
+  records: 'notifyRecords',
+} as const;
+
+export function isChannelEnabled(user: User, channel: NotificationChannel): boolean {
+  return user[TOGGLE_BY_CHANNEL[channel]];
+}
