@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { HealthRecord } from './health-record.entity.js';
 
-@Module({})
+@Module({ imports: [TypeOrmModule.forFeature([HealthRecord])] })
 export class HealthRecordsModule {}

@@ -1,0 +1,41 @@
+import type { EntityManager } from 'typeorm';
+
+/** A link counts for everyone once it is confirmed, and before that only for the child's owner. */
+export function buildLinkCountsCondition(viewerId = ':viewerId'): string {
+  return `(link.status = 'confirmed' OR link.child_owner_id = ${viewerId})`;
+}
+
+/** False for the link of a deleted chicken without offspring, which no pedigree shows. */
+export const LINK_IN_USE_CONDITION = `NOT EXISTS (SELECT 1 FROM chickens child
+  WHERE child.id = link.child_id AND child.status = 'deleted'
+    AND NOT EXISTS (SELECT 1 FROM parent_links WHERE parent_id = child.id))`;
+
+const HATCH_DATE_BOUNDS = {
+  latestParent: { from: 'child_id', to: 'parent_id', aggregate: 'max' },
+  earliestOffspring: { from: 'parent_id', to: 'child_id', aggregate: 'min' },
+};
+
+/**
+ * Returns a bound that a node's relatives set for its hatch date. A name-only ancestor has no date,
+ * so the traversal continues through it. A null `viewerId` follows confirmed links only.
+ */
+export async function findHatchDateBound(
+  manager: EntityManager,
+  viewerId: string | null,
+  nodeId: string,
+  bound: keyof typeof HATCH_DATE_BOUNDS,
+): Promise<string | null> {
+  const { from, to, aggregate } = HATCH_DATE_BOUNDS[bound];
+  const [{ hatchDate }] = await manager.query<[{ hatchDate: string | null }]>(
+    `WITH RECURSIVE relatives (id, hatch_date) AS (
+       SELECT $1::uuid, NULL::date
+       UNION
+       SELECT link.${to}, (SELECT hatch_date FROM chickens WHERE id = link.${to})
+       FROM relatives JOIN parent_links link ON link.${from} = relatives.id
+       WHERE relatives.hatch_date IS NULL AND ${buildLinkCountsCondition('$2')} AND ${LINK_IN_USE_CONDITION}
+     )
+     SELECT to_char(${aggregate}(hatch_date), 'YYYY-MM-DD') AS "hatchDate" FROM relatives`,
+    [nodeId, viewerId],
+  );
+  return hatchDate;
+}
