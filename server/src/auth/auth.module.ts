@@ -4,6 +4,7 @@ import { JwtModule } from '@nestjs/jwt';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { createSecretKey } from 'node:crypto';
 import { SETTINGS, type Settings } from '../config/settings.js';
+import { UsersModule } from '../users/users.module.js';
 import { Account } from './account.entity.js';
 import { AuthController } from './auth.controller.js';
 import { AuthGuard } from './auth.guard.js';
@@ -11,7 +12,11 @@ import { AuthService } from './auth.service.js';
 import { AuthWorker } from './auth.worker.js';
 import { CodeDeliveryService } from './code-delivery.service.js';
 import { HandshakeGateway } from './handshake.gateway.js';
+import { IdentifiersController } from './identifiers.controller.js';
+import { IdentifiersService } from './identifiers.service.js';
 import { KeyedHasher } from './keyed-hasher.service.js';
+import { RetainedIdentifier } from './retained-identifier.entity.js';
+import { RetainedIdentifiersService } from './retained-identifiers.service.js';
 import { Session } from './session.entity.js';
 import { SessionsService } from './sessions.service.js';
 import { VerificationCode } from './verification-code.entity.js';
@@ -19,7 +24,8 @@ import { VerificationCodesService } from './verification-codes.service.js';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([Account, Session, VerificationCode]),
+    TypeOrmModule.forFeature([Account, RetainedIdentifier, Session, VerificationCode]),
+    UsersModule,
     JwtModule.registerAsync({
       inject: [SETTINGS],
       useFactory: (settings: Settings) => ({
@@ -30,17 +36,19 @@ import { VerificationCodesService } from './verification-codes.service.js';
       }),
     }),
   ],
-  controllers: [AuthController],
+  controllers: [AuthController, IdentifiersController],
   providers: [
     { provide: APP_GUARD, useClass: AuthGuard },
     AuthService,
     AuthWorker,
     CodeDeliveryService,
     HandshakeGateway,
+    IdentifiersService,
     KeyedHasher,
+    RetainedIdentifiersService,
     SessionsService,
     VerificationCodesService,
   ],
-  exports: [KeyedHasher, SessionsService, VerificationCodesService],
+  exports: [RetainedIdentifiersService],
 })
 export class AuthModule {}

@@ -1,17 +1,19 @@
 import { Injectable } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
-import { Repository } from 'typeorm';
+import { EntityManager } from 'typeorm';
+import { lockIdentifier } from './account-locks.js';
 import { Account } from './account.entity.js';
 import type { RequestCodeRequest, TokensDto, VerifyCodeRequest } from './auth.schemas.js';
 import { type Identifier, parseIdentifier } from './identifier.js';
+import { RetainedIdentifiersService } from './retained-identifiers.service.js';
 import { SessionsService } from './sessions.service.js';
 import { VerificationCodesService } from './verification-codes.service.js';
 
 @Injectable()
 export class AuthService {
   constructor(
-    @InjectRepository(Account) private readonly accounts: Repository<Account>,
+    private readonly manager: EntityManager,
     private readonly codes: VerificationCodesService,
+    private readonly retainedIdentifiers: RetainedIdentifiersService,
     private readonly sessions: SessionsService,
   ) {}
 
@@ -27,13 +29,14 @@ export class AuthService {
     return this.sessions.createSession(account.id);
   }
 
-  private async findOrCreateAccount({ kind, value }: Identifier): Promise<Account> {
-    await this.accounts
-      .createQueryBuilder()
-      .insert()
-      .values({ [kind]: value })
-      .orIgnore()
-      .execute();
-    return this.accounts.findOneByOrFail({ [kind]: value });
+  private findOrCreateAccount(identifier: Identifier): Promise<Account> {
+    return this.manager.transaction(async (manager) => {
+      const column = { [identifier.kind]: identifier.value };
+      await lockIdentifier(manager, identifier);
+      const account =
+        (await manager.findOneBy(Account, column)) ?? (await manager.save(manager.create(Account, column)));
+      await this.retainedIdentifiers.claimIdentifier(manager, identifier, account.id);
+      return account;
+    });
   }
 }

@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { convertThaiDigits } from '../common/thai-text.js';
 import { FieldError } from '../errors/api-error.js';
 
+export const IDENTIFIER_KINDS = ['phone', 'email'] as const;
+
 /** `kind` is also the name of the `Account` property that stores `value`. */
 export interface Identifier {
-  kind: 'phone' | 'email';
+  kind: (typeof IDENTIFIER_KINDS)[number];
   value: string;
 }
 

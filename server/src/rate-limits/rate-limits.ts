@@ -15,7 +15,8 @@ export type RateLimitName =
   | 'uploadKilobytesPerDay'
   | 'swipesPerMinute'
   | 'messagesPerMinute'
-  | 'reportsPerDay';
+  | 'reportsPerDay'
+  | 'exportsPerDay';
 
 export type RateLimits = Record<RateLimitName, { points: number; durationSec: number }>;
 
@@ -33,5 +34,7 @@ export function buildRateLimits(settings: Settings): RateLimits {
     swipesPerMinute: { points: 600, durationSec: MINUTE_SEC },
     messagesPerMinute: { points: 600, durationSec: MINUTE_SEC },
     reportsPerDay: { points: 30, durationSec: DAY_SEC },
+    // An export reads every file of the user.
+    exportsPerDay: { points: 20, durationSec: DAY_SEC },
   };
 }

@@ -8,5 +8,6 @@ import { User } from './user.entity.js';
   imports: [TypeOrmModule.forFeature([User])],
   controllers: [ProfileController],
   providers: [ProfileService],
+  exports: [ProfileService],
 })
 export class UsersModule {}

@@ -8,6 +8,7 @@ export const ACCOUNT_ERRORS = {
   refresh_token_invalid: 401,
   profile_required: 403,
   account_suspended: 403,
+  identifier_suspended: 403,
   identifier_taken: 409,
   code_delivery_failed: 502,
 } as const;

@@ -1,0 +1,39 @@
+import type { EntityTarget, ObjectLiteral } from 'typeorm';
+import { Account } from '../auth/account.entity.js';
+import { Session } from '../auth/session.entity.js';
+import { Block } from '../blocks/block.entity.js';
+import { Chicken } from '../chickens/chicken.entity.js';
+import { Favorite } from '../favorites/favorite.entity.js';
+import { Match } from '../matches/match.entity.js';
+import { Media } from '../media/media.entity.js';
+import { Message } from '../messages/message.entity.js';
+import { Report } from '../reports/report.entity.js';
+import { Swipe } from '../swipes/swipe.entity.js';
+import { User } from '../users/user.entity.js';
+import { Viewing } from '../viewings/viewing.entity.js';
+
+export interface ExportedTable {
+  entity: EntityTarget<ObjectLiteral>;
+  /** A SQL condition that selects the rows of `:userId`. */
+  condition: string;
+  /** A property that is unique among those rows. Default: `id`. */
+  keyProperty?: string;
+  /** Credentials, which an archive that the user shares must not carry. */
+  omittedProperties?: string[];
+}
+
+/** Each becomes `<table name>.json`. Rows that other users wrote are theirs, and are not exported. */
+export const EXPORTED_TABLES: ExportedTable[] = [
+  { entity: Account, condition: 'id = :userId' },
+  { entity: User, condition: 'id = :userId' },
+  { entity: Session, condition: 'account_id = :userId', omittedProperties: ['refreshTokenHash'] },
+  { entity: Chicken, condition: 'owner_id = :userId' },
+  { entity: Media, condition: 'uploader_id = :userId' },
+  { entity: Swipe, condition: 'user_id = :userId', keyProperty: 'chickenId' },
+  { entity: Favorite, condition: 'user_id = :userId', keyProperty: 'chickenId' },
+  { entity: Match, condition: ':userId IN (user_a_id, user_b_id)' },
+  { entity: Message, condition: 'sender_id = :userId', keyProperty: 'clientId' },
+  { entity: Viewing, condition: 'proposer_id = :userId' },
+  { entity: Block, condition: 'blocker_id = :userId', keyProperty: 'blockedId' },
+  { entity: Report, condition: 'reporter_id = :userId' },
+];
