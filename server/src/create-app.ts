@@ -1,13 +1,19 @@
 import type { DynamicModule, Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { Request } from 'express';
 import helmet from 'helmet';
 import { AppModule } from './app.module.js';
 import { MAX_PAYLOAD_BYTES } from './common/limits.js';
 import type { AppOptions } from './config/app-options.js';
 import { NestLogger } from './logging/nest-logger.js';
 import { createRequestLogger } from './logging/request-logger.js';
+import { UPLOAD_PATH_PREFIX, UPLOAD_TIMEOUT_MS } from './media/upload-body.js';
 import { PostgresIoAdapter } from './realtime/postgres-io.adapter.js';
+
+function hasJsonBody(request: Request): boolean {
+  return Boolean(request.is('json')) && !request.path.startsWith(UPLOAD_PATH_PREFIX);
+}
 
 /** Builds the application that every entry point and the tests run. */
 export async function createApp(
@@ -26,7 +32,8 @@ export async function createApp(
   app.use(createRequestLogger(options.logger));
   // Link previews embed the public photos from other origins.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
-  app.useBodyParser('json', { limit: MAX_PAYLOAD_BYTES });
+  app.useBodyParser('json', { limit: MAX_PAYLOAD_BYTES, type: (request) => hasJsonBody(request as Request) });
+  app.getHttpServer().requestTimeout = UPLOAD_TIMEOUT_MS;
   app.useWebSocketAdapter(new PostgresIoAdapter(app, options.settings.DATABASE_URL));
   return app;
 }

@@ -59,6 +59,12 @@ export class Media {
   @Column('smallint', { nullable: true })
   durationSec: number | null;
 
+  /** The photo whose files move to this video's directory when the video's upload finishes. */
+  @Index({ where: 'poster_media_id IS NOT NULL' })
+  @Column('uuid', { nullable: true })
+  @ForeignKey(() => Media, { onDelete: 'SET NULL' })
+  posterMediaId: string | null;
+
   @CreatedAtColumn()
   createdAt: Date;
 }

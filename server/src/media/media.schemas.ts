@@ -26,7 +26,17 @@ export const createUploadRequestSchema = z
   .object({
     kind: mediaKindSchema,
     purpose: z.enum(MEDIA_PURPOSES).meta({ id: 'MediaPurpose' }),
-    posterMediaId: idSchema.optional().describe("An uploaded photo to use as the video's poster frame"),
+    posterMediaId: idSchema
+      .optional()
+      .describe("An uploaded photo that becomes the video's poster frame and ceases to be a separate upload"),
+  })
+  .refine(({ kind, purpose }) => kind === 'photo' || purpose === 'chicken', {
+    path: ['kind'],
+    error: 'A video requires purpose "chicken"',
+  })
+  .refine(({ kind, posterMediaId }) => kind === 'video' || !posterMediaId, {
+    path: ['posterMediaId'],
+    error: 'A poster frame requires kind "video"',
   })
   .meta({ id: 'CreateUploadRequest' });
 export type CreateUploadRequest = z.infer<typeof createUploadRequestSchema>;
