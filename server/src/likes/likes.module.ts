@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { LikesController } from './likes.controller.js';
+import { LikesService } from './likes.service.js';
 
-@Module({})
+@Module({ controllers: [LikesController], providers: [LikesService] })
 export class LikesModule {}
