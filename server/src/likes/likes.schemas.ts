@@ -10,7 +10,10 @@ const receivedLikeSchema = z
     user: userSummarySchema,
     likedAt: timestampSchema,
     likedChicken: chickenSummarySchema.describe("The caller's chicken that the user liked last"),
-    chickens: z.array(chickenSummarySchema).max(PREVIEW_CHICKEN_COUNT).describe("The user's newest visible chickens"),
+    chickens: z
+      .array(chickenSummarySchema)
+      .max(PREVIEW_CHICKEN_COUNT)
+      .describe("The user's newest visible chickens"),
     chickenCount: z.int().describe("The number of the user's visible chickens"),
   })
   .meta({ id: 'ReceivedLike' });

@@ -15,7 +15,11 @@ export class LikesService {
 
   async listReceivedLikes(viewerId: string, { cursor }: PageQuery): Promise<ReceivedLikePageDto> {
     const query = selectReceivedLikes(this.manager, viewerId);
-    const pageQuery = paginateNewestFirst(query.clone(), ['last_like.created_at', 'last_like.user_id'], cursor);
+    const pageQuery = paginateNewestFirst(
+      query.clone(),
+      ['last_like.created_at', 'last_like.user_id'],
+      cursor,
+    );
     const [rows, totalCount] = await Promise.all([pageQuery.getRawMany<ReceivedLikeRow>(), query.getCount()]);
     return { ...buildPage(rows, toReceivedLikeDto, (row) => [row.likedAt, row.id]), totalCount };
   }

@@ -13,7 +13,9 @@ export class UserPagesService {
   constructor(private readonly manager: EntityManager) {}
 
   async getUser(viewerId: string, userId: string): Promise<UserDetailDto> {
-    const row = await selectVisibleUsers(this.manager, viewerId).andWhere({ id: userId }).getRawOne<UserDetailRow>();
+    const row = await selectVisibleUsers(this.manager, viewerId)
+      .andWhere({ id: userId })
+      .getRawOne<UserDetailRow>();
     if (!row) throw new NotFoundError('User', userId);
     return toUserDetailDto(row);
   }
@@ -21,6 +23,9 @@ export class UserPagesService {
   async listUserChickens(viewerId: string, userId: string, { cursor }: PageQuery): Promise<Page<ChickenDto>> {
     const isVisible = await selectVisibleUsers(this.manager, viewerId).andWhere({ id: userId }).getExists();
     if (!isVisible) throw new NotFoundError('User', userId);
-    return getChickenPage(selectVisibleChickens(this.manager, viewerId).andWhere({ ownerId: userId }), cursor);
+    return getChickenPage(
+      selectVisibleChickens(this.manager, viewerId).andWhere({ ownerId: userId }),
+      cursor,
+    );
   }
 }

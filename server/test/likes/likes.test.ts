@@ -32,7 +32,13 @@ describe('GET /likes/received', () => {
     await insertLike(otherUser, await insertChicken(app, viewer), '2026-12-01');
 
     expect(await getReceivedLikes(viewer)).toMatchObject({
-      items: [{ user: { id: otherUser.id }, likedChicken: { id: ownChicken.id }, likedAt: '2026-12-02T00:00:00.000Z' }],
+      items: [
+        {
+          user: { id: otherUser.id },
+          likedChicken: { id: ownChicken.id },
+          likedAt: '2026-12-02T00:00:00.000Z',
+        },
+      ],
       totalCount: 1,
     });
   });
