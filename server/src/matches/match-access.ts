@@ -18,6 +18,13 @@ export function buildMatchOpenCondition(matchAlias: string): string {
     AND ${buildNotBlockedCondition(userAId, userBId)})`;
 }
 
+/** Returns the unique key of the match between two users. */
+export function sortUserPair(userId: string, otherUserId: string): Pick<Match, 'userAId' | 'userBId'> {
+  return userId < otherUserId
+    ? { userAId: userId, userBId: otherUserId }
+    : { userAId: otherUserId, userBId: userId };
+}
+
 export function getOtherUserId(match: Pick<Match, 'userAId' | 'userBId'>, userId: string): string {
   return match.userAId === userId ? match.userBId : match.userAId;
 }
@@ -62,10 +69,15 @@ export function isMatchOpen(manager: EntityManager, matchId: string): Promise<bo
     .getExists();
 }
 
+/** Throws `chat_read_only` unless the match is open. */
+export async function assertMatchOpen(manager: EntityManager, matchId: string): Promise<void> {
+  if (!(await isMatchOpen(manager, matchId))) throw new ChatReadOnlyError(matchId);
+}
+
 /** Like `lockMemberMatch`, and throws `chat_read_only` unless the match is open. */
 export async function lockOpenMatch(manager: EntityManager, matchId: string, userId: string): Promise<Match> {
   const match = await lockMemberMatch(manager, matchId, userId);
   // A second statement, because the locking one does not see a block that committed while it waited.
-  if (!(await isMatchOpen(manager, matchId))) throw new ChatReadOnlyError(matchId);
+  await assertMatchOpen(manager, matchId);
   return match;
 }

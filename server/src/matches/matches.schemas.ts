@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { chickenSummarySchema } from '../chickens/chickens.schemas.js';
 import { idSchema, timestampSchema } from '../common/field.schemas.js';
-import { createPageSchema } from '../common/pagination.js';
+import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { messageSchema } from '../messages/messages.schemas.js';
 import { userSummarySchema } from '../users/users.schemas.js';
 import { viewingSchema } from '../viewings/viewings.schemas.js';
@@ -29,3 +29,16 @@ export const matchSchema = z
 export type MatchDto = z.infer<typeof matchSchema>;
 
 export const matchPageSchema = createPageSchema('MatchPage', matchSchema);
+
+export const matchesQuerySchema = pageQuerySchema.extend({
+  kind: z
+    .enum(['new', 'conversation'])
+    .optional()
+    .describe('"new" selects the open matches without messages, "conversation" the rest'),
+});
+export type MatchesQuery = z.infer<typeof matchesQuerySchema>;
+
+export const matchSummarySchema = z
+  .object({ unreadCount: z.int().describe("The number of unread messages in all of the caller's matches") })
+  .meta({ id: 'MatchSummary' });
+export type MatchSummaryDto = z.infer<typeof matchSummarySchema>;

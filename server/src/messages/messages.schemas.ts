@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, timestampSchema } from '../common/field.schemas.js';
 import { LIMITS } from '../common/limits.js';
-import { createPageSchema } from '../common/pagination.js';
+import { createCursorSchema, createPageSchema } from '../common/pagination.js';
 import { errorResponseSchema } from '../errors/api-error.js';
 import { mediaSchema } from '../media/media.schemas.js';
 import { viewingSchema } from '../viewings/viewings.schemas.js';
@@ -24,6 +24,19 @@ export const messageSchema = z
 export type MessageDto = z.infer<typeof messageSchema>;
 
 export const messagePageSchema = createPageSchema('MessagePage', messageSchema);
+
+const MAX_SEQUENCE = 2 ** 31 - 1;
+const sequenceSchema = z.coerce.number().int().min(0).max(MAX_SEQUENCE);
+
+export type SequenceCursor = [order: 'ASC' | 'DESC', sequence: number];
+
+export const messagesQuerySchema = z.object({
+  cursor: createCursorSchema<SequenceCursor>(z.tuple([z.enum(['ASC', 'DESC']), sequenceSchema])).describe(
+    'Continues a list in its order, and overrides afterSequence',
+  ),
+  afterSequence: sequenceSchema.optional().describe('Selects the later messages, oldest first'),
+});
+export type MessagesQuery = z.infer<typeof messagesQuerySchema>;
 
 export const chatEventSchema = z.object({ matchId: idSchema }).meta({ id: 'ChatEvent' });
 export type ChatEvent = z.infer<typeof chatEventSchema>;
@@ -55,3 +68,8 @@ export const receiptEventSchema = receiptRequestSchema
   .extend({ sequence: z.int() })
   .meta({ id: 'ReceiptEvent' });
 export type ReceiptEvent = z.infer<typeof receiptEventSchema>;
+
+export const eventResultSchema = z
+  .object({ error: errorResponseSchema.optional() })
+  .meta({ id: 'EventResult', description: 'The argument of the callback of every event but message:send' });
+export type EventResultDto = z.infer<typeof eventResultSchema>;
