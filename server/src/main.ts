@@ -5,7 +5,7 @@ import { createApp } from './create-app.js';
 import { connectClient } from './database/connect-client.js';
 import { createLogger } from './logging/create-logger.js';
 import { buildRateLimits } from './rate-limits/rate-limits.js';
-import { SmtpMailSender } from './senders/smtp-mail-sender.js';
+import { createSenders } from './senders/create-senders.js';
 
 async function startServer(): Promise<void> {
   const settings = parseSettings(process.env);
@@ -15,9 +15,7 @@ async function startServer(): Promise<void> {
   const app = await createApp({
     settings,
     logger: createLogger(settings.LOG_LEVEL),
-    mailSender: new SmtpMailSender(settings.SMTP_URL, settings.MAIL_FROM),
-    smsSender: null,
-    pushSender: null,
+    ...createSenders(settings),
     generateCode: generateRandomCode,
     rateLimits: buildRateLimits(settings),
   });

@@ -1,3 +1,6 @@
+/** Shorter than the app's 15 s request timeout, so that the app receives the delivery error. */
+export const SEND_TIMEOUT_MS = 10_000;
+
 export interface Mail {
   to: string;
   subject: string;

@@ -1,8 +1,5 @@
 import { createTransport, type Transporter } from 'nodemailer';
-import type { Mail, MailSender } from './senders.js';
-
-/** Shorter than the app's 15 s request timeout, so that the app receives the delivery error. */
-const SMTP_TIMEOUT_MS = 10_000;
+import { type Mail, type MailSender, SEND_TIMEOUT_MS } from './senders.js';
 
 export class SmtpMailSender implements MailSender {
   private readonly transporter: Transporter;
@@ -10,13 +7,9 @@ export class SmtpMailSender implements MailSender {
   constructor(
     smtpUrl: string,
     private readonly from: string,
+    timeoutMs = SEND_TIMEOUT_MS,
   ) {
-    // nodemailer ignores every other option beside a URL, and reads options from its query string.
-    const url = new URL(smtpUrl);
-    for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-      url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
-    }
-    this.transporter = createTransport(url.href);
+    this.transporter = createTransport({ url: smtpUrl, dnsTimeout: timeoutMs, connectionTimeout: timeoutMs, greetingTimeout: timeoutMs, socketTimeout: timeoutMs });
   }
 
   async send(mail: Mail): Promise<void> {
