@@ -17,7 +17,9 @@ export class NotificationsWorker implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobRunner.registerHandler(pushMatchJob, ({ matchId, recipientId }) => this.pushMatch(matchId, recipientId));
+    this.jobRunner.registerHandler(pushMatchJob, ({ matchId, recipientId }) =>
+      this.pushMatch(matchId, recipientId),
+    );
     this.jobRunner.registerHandler(pushMessageJob, ({ messageId }) => this.pushMessage(messageId));
   }
 
@@ -25,7 +27,9 @@ export class NotificationsWorker implements OnModuleInit {
     const match = await findOpenMatch(this.manager, matchId);
     if (!match) return;
     const otherUserName = await getDisplayName(this.manager, getOtherUserId(match, recipientId));
-    await this.push.sendToUser(recipientId, 'matches', (language) => buildMatchPush(matchId, otherUserName, language));
+    await this.push.sendToUser(recipientId, 'matches', (language) =>
+      buildMatchPush(matchId, otherUserName, language),
+    );
   }
 
   private async pushMessage(messageId: string): Promise<void> {
@@ -42,6 +46,8 @@ export class NotificationsWorker implements OnModuleInit {
 
     const senderName = await getDisplayName(this.manager, message.senderId);
     const channel = message.viewing ? 'viewings' : 'messages';
-    await this.push.sendToUser(recipientId, channel, (language) => buildMessagePush(message, senderName, language));
+    await this.push.sendToUser(recipientId, channel, (language) =>
+      buildMessagePush(message, senderName, language),
+    );
   }
 }

@@ -4,7 +4,9 @@ import { GorushPushSender } from './gorush-push-sender.js';
 import { HttpSmsSender } from './http-sms-sender.js';
 import { SmtpMailSender } from './smtp-mail-sender.js';
 
-export function createSenders(settings: Settings): Pick<AppOptions, 'mailSender' | 'smsSender' | 'pushSender'> {
+export function createSenders(
+  settings: Settings,
+): Pick<AppOptions, 'mailSender' | 'smsSender' | 'pushSender'> {
   const { SMS_GATEWAY_URL: smsUrl, PUSH_GATEWAY_URL: pushUrl } = settings;
   return {
     mailSender: new SmtpMailSender(settings.SMTP_URL, settings.MAIL_FROM),

@@ -27,8 +27,17 @@ export class GorushPushSender implements PushSender {
     if (counts === 0) throw new Error(`Gorush has platform ${pushToken.platform} disabled`);
   }
 
-  private buildNotification({ token, platform }: PushToken, { title, body, channel, path }: PushPayload): object {
-    const common = { tokens: [token], platform: PLATFORM_CODES[platform], title, message: body, priority: 'high' };
+  private buildNotification(
+    { token, platform }: PushToken,
+    { title, body, channel, path }: PushPayload,
+  ): object {
+    const common = {
+      tokens: [token],
+      platform: PLATFORM_CODES[platform],
+      title,
+      message: body,
+      priority: 'high',
+    };
     if (platform === 'android') {
       return { ...common, android: { notification: { channel_id: channel } }, data: { path } };
     }

@@ -9,7 +9,13 @@ export class SmtpMailSender implements MailSender {
     private readonly from: string,
     timeoutMs = SEND_TIMEOUT_MS,
   ) {
-    this.transporter = createTransport({ url: smtpUrl, dnsTimeout: timeoutMs, connectionTimeout: timeoutMs, greetingTimeout: timeoutMs, socketTimeout: timeoutMs });
+    this.transporter = createTransport({
+      url: smtpUrl,
+      dnsTimeout: timeoutMs,
+      connectionTimeout: timeoutMs,
+      greetingTimeout: timeoutMs,
+      socketTimeout: timeoutMs,
+    });
   }
 
   async send(mail: Mail): Promise<void> {

@@ -9,14 +9,19 @@ const app = useTestApp();
 /** Sends a push to `user` and returns the tokens that received it. */
 async function listReachedTokens(user) {
   const startIndex = app.senders.pushes.length;
-  await app.nest.get(PushService).sendToUser(user.id, 'messages', () => ({ title: 'Title', body: 'Body', path: '/' }));
+  await app.nest
+    .get(PushService)
+    .sendToUser(user.id, 'messages', () => ({ title: 'Title', body: 'Body', path: '/' }));
   return app.senders.pushes.slice(startIndex).map((push) => push.token);
 }
 
 describe('PUT /device-tokens', () => {
   it('keeps one token for each session of an account', async () => {
     const user = await createUser(app);
-    const tokens = [await registerDeviceToken(user), await registerDeviceToken(await signIn(app, user.identifier))];
+    const tokens = [
+      await registerDeviceToken(user),
+      await registerDeviceToken(await signIn(app, user.identifier)),
+    ];
 
     expect((await listReachedTokens(user)).sort()).toEqual(tokens.sort());
   });
@@ -75,7 +80,9 @@ describe('PUT /device-tokens', () => {
   ])('rejects %s', async (_description, overrides) => {
     const user = await createUser(app);
 
-    const response = await user.put('/device-tokens', { token: 'abc', platform: 'ios', ...overrides }).expect(400);
+    const response = await user
+      .put('/device-tokens', { token: 'abc', platform: 'ios', ...overrides })
+      .expect(400);
 
     expect(Object.keys(response.body.fields)).toEqual(Object.keys(overrides));
   });

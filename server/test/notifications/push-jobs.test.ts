@@ -16,11 +16,22 @@ const app = useTestApp();
 async function createChat() {
   const { match, userA, userB } = await createMatchedUsers(app);
   await app.manager.update(User, userA.id, { displayName: 'ไร่สุข' });
-  return { match, userA, userB, tokenA: await registerDeviceToken(userA), tokenB: await registerDeviceToken(userB) };
+  return {
+    match,
+    userA,
+    userB,
+    tokenA: await registerDeviceToken(userA),
+    tokenB: await registerDeviceToken(userB),
+  };
 }
 
 function appendMessageFromA(manager, match, content = { kind: 'text', body: 'สวัสดี' }) {
-  return appendMessage(manager, { matchId: match.id, senderId: match.userAId, clientId: randomUUID(), ...content });
+  return appendMessage(manager, {
+    matchId: match.id,
+    senderId: match.userAId,
+    clientId: randomUUID(),
+    ...content,
+  });
 }
 
 async function pushMatchToB(match) {
@@ -38,7 +49,9 @@ describe('match push', () => {
 
     await pushMatchToB(match);
 
-    expect(getPushes(app, tokenB)).toEqual([{ token: tokenB, title, body, channel: 'matches', path: `/chat/${match.id}` }]);
+    expect(getPushes(app, tokenB)).toEqual([
+      { token: tokenB, title, body, channel: 'matches', path: `/chat/${match.id}` },
+    ]);
   });
 
   it('is skipped after a block', async () => {
@@ -78,17 +91,29 @@ describe('message push', () => {
     const { match, tokenB } = await createChat();
     await app.manager.transaction(async (manager) => {
       for (const body of ['1', '2', '3']) await appendMessageFromA(manager, match, { kind: 'text', body });
-      await manager.update(Match, match.id, { readSequenceA: 3, deliveredSequenceA: 3, readSequenceB: 1, deliveredSequenceB: 3 });
+      await manager.update(Match, match.id, {
+        readSequenceA: 3,
+        deliveredSequenceA: 3,
+        readSequenceB: 1,
+        deliveredSequenceB: 3,
+      });
     });
 
     await runJobs(app, pushMessageJob.name);
 
-    expect(getPushes(app, tokenB).map((push) => push.body).sort()).toEqual(['2', '3']);
+    expect(
+      getPushes(app, tokenB)
+        .map((push) => push.body)
+        .sort(),
+    ).toEqual(['2', '3']);
   });
 
   it.each([
     ['an unmatch', (manager, match) => manager.update(Match, match.id, { status: 'unmatched' })],
-    ['a block', (manager, match) => manager.insert(Block, { blockerId: match.userBId, blockedId: match.userAId })],
+    [
+      'a block',
+      (manager, match) => manager.insert(Block, { blockerId: match.userBId, blockedId: match.userAId }),
+    ],
     ['a suspension', (manager, match) => manager.update(User, match.userAId, { status: 'hidden' })],
     ['a deletion', (manager, match) => manager.update(User, match.userAId, { status: 'deletion_requested' })],
   ])('is skipped after %s', async (_description, closeChat) => {

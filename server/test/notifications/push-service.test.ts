@@ -55,7 +55,10 @@ describe('PushService.sendToUser', () => {
 
   it('logs a failed send and still sends to the other device', async () => {
     const user = await createUser(app);
-    const tokens = [await registerDeviceToken(user), await registerDeviceToken(await signIn(app, user.identifier))];
+    const tokens = [
+      await registerDeviceToken(user),
+      await registerDeviceToken(await signIn(app, user.identifier)),
+    ];
     vi.spyOn(app.senders.pushSender, 'send').mockRejectedValueOnce(new Error('Gateway is down'));
     const logError = vi.spyOn(Logger.prototype, 'error').mockReturnValue();
 

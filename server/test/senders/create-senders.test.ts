@@ -14,7 +14,10 @@ describe('createSenders', () => {
 
   it('sends SMS to SMS_GATEWAY_URL with its token', async () => {
     const { url, requests } = await startHttpGateway(createJsonResponder({}));
-    const { smsSender } = await createTestSenders({ SMS_GATEWAY_URL: `${url}/sms`, SMS_GATEWAY_TOKEN: 'sms-token' });
+    const { smsSender } = await createTestSenders({
+      SMS_GATEWAY_URL: `${url}/sms`,
+      SMS_GATEWAY_TOKEN: 'sms-token',
+    });
 
     await smsSender.send('+66812345678', 'text');
 
@@ -29,10 +32,17 @@ describe('createSenders', () => {
       IOS_BUNDLE_ID: 'com.example.app',
     });
 
-    await pushSender.send({ token: 'device-1', platform: 'ios' }, { title: 'Title', body: 'Body', channel: 'matches', path: '/' });
+    await pushSender.send(
+      { token: 'device-1', platform: 'ios' },
+      { title: 'Title', body: 'Body', channel: 'matches', path: '/' },
+    );
 
     expect(requests).toMatchObject([
-      { path: '/api/push', headers: { authorization: 'Bearer push-token' }, body: { notifications: [{ topic: 'com.example.app' }] } },
+      {
+        path: '/api/push',
+        headers: { authorization: 'Bearer push-token' },
+        body: { notifications: [{ topic: 'com.example.app' }] },
+      },
     ]);
   });
 });

@@ -19,7 +19,12 @@ describe('GorushPushSender', () => {
     await sendPush({ url }, 'android');
 
     expect(requests[0].body.notifications).toEqual([
-      { ...commonFields, platform: 2, android: { notification: { channel_id: 'messages' } }, data: { path: '/chat/1' } },
+      {
+        ...commonFields,
+        platform: 2,
+        android: { notification: { channel_id: 'messages' } },
+        data: { path: '/chat/1' },
+      },
     ]);
   });
 
@@ -42,7 +47,9 @@ describe('GorushPushSender', () => {
   });
 
   it('throws the failure in a 200 response, without the device token', async () => {
-    const { url } = await startGorush({ logs: [{ type: 'failed-push', error: 'Post /3/device/device-1: EOF' }] });
+    const { url } = await startGorush({
+      logs: [{ type: 'failed-push', error: 'Post /3/device/device-1: EOF' }],
+    });
 
     await expect(sendPush({ url })).rejects.toThrow('Gorush reported: Post /3/device/[token]: EOF');
   });

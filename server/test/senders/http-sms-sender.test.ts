@@ -11,13 +11,19 @@ describe('HttpSmsSender', () => {
     await sendSms({ url });
 
     expect(requests).toMatchObject([
-      { method: 'POST', headers: { 'content-type': 'application/json' }, body: { to: '+66812345678', text: 'รหัส 123456' } },
+      {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: { to: '+66812345678', text: 'รหัส 123456' },
+      },
     ]);
     expect(requests[0].headers).not.toHaveProperty('authorization');
   });
 
   it.each([302, 401, 500])('throws on status %i, without the response text', async (status) => {
-    const { url } = await startHttpGateway((response) => response.writeHead(status, { Location: '/' }).end('123456'));
+    const { url } = await startHttpGateway((response) =>
+      response.writeHead(status, { Location: '/' }).end('123456'),
+    );
 
     await expect(sendSms({ url })).rejects.toThrow(new Error(`Gateway responded with status ${status}`));
   });

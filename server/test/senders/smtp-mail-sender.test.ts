@@ -4,7 +4,8 @@ import { startSmtpServer } from '../support/gateways.js';
 
 const MAIL = { to: 'user@example.com', subject: 'รหัสยืนยันไก่งาม', text: 'รหัสยืนยันไก่งาม 123456' };
 
-const sendMail = (url, timeoutMs?) => new SmtpMailSender(url, 'KaiNgam <codes@example.com>', timeoutMs).send(MAIL);
+const sendMail = (url, timeoutMs?) =>
+  new SmtpMailSender(url, 'KaiNgam <codes@example.com>', timeoutMs).send(MAIL);
 
 describe('SmtpMailSender', () => {
   it('delivers Thai text to the recipient', async () => {
@@ -19,7 +20,8 @@ describe('SmtpMailSender', () => {
 
   it('authenticates with the percent-encoded credentials of the URL', async () => {
     const { url, mails } = await startSmtpServer({
-      onAuth: ({ username, password }, _session, callback) => callback(null, { user: { username, password } }),
+      onAuth: ({ username, password }, _session, callback) =>
+        callback(null, { user: { username, password } }),
     });
 
     await sendMail(url.replace('//', '//codes%40example.com:p%40ss%2Fword@'));

@@ -18,7 +18,8 @@ export async function startHttpGateway(handleResponse) {
 }
 
 export function createJsonResponder(body, status = 200) {
-  return (response) => response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
+  return (response) =>
+    response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
 }
 
 /** Starts a local SMTP server that records each mail. `overrides` are options of smtp-server. */
