@@ -31,6 +31,7 @@ export const LIMITS = {
   viewingMinLeadHours: 1,
   viewingMaxLeadDays: 90,
   searchQueryMaxLength: 100,
+  ancestorsPerUser: 1000,
   eggsPerClutch: 200,
   incubationDays: 21,
 } as const;

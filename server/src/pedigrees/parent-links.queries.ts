@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import type { ParentLink } from './parent-link.entity.js';
 
 /** A link counts for everyone once it is confirmed, and before that only for the child's owner. */
 export function buildLinkCountsCondition(viewerId = ':viewerId'): string {
@@ -9,6 +10,25 @@ export function buildLinkCountsCondition(viewerId = ':viewerId'): string {
 export const LINK_IN_USE_CONDITION = `NOT EXISTS (SELECT 1 FROM chickens child
   WHERE child.id = link.child_id AND child.status = 'deleted'
     AND NOT EXISTS (SELECT 1 FROM parent_links WHERE parent_id = child.id))`;
+
+export type AncestryLink = Pick<ParentLink, 'childId' | 'parentId' | 'status'>;
+
+/** Returns the links of `nodeIds` and of all their ancestors. A null `viewerId` follows confirmed links only. */
+export function findAncestryLinks(manager: EntityManager, viewerId: string | null, nodeIds: string[]): Promise<AncestryLink[]> {
+  // UNION discards the rows that were already found, so each link is followed once, not once for each path.
+  return manager.query<AncestryLink[]>(
+    `WITH RECURSIVE ancestry AS (
+       SELECT link.child_id, link.parent_id, link.status FROM parent_links link
+       WHERE link.child_id = ANY($1) AND ${buildLinkCountsCondition('$2')}
+       UNION
+       SELECT link.child_id, link.parent_id, link.status
+       FROM ancestry JOIN parent_links link ON link.child_id = ancestry.parent_id
+       WHERE ${buildLinkCountsCondition('$2')}
+     )
+     SELECT child_id AS "childId", parent_id AS "parentId", status FROM ancestry`,
+    [nodeIds, viewerId],
+  );
+}
 
 const HATCH_DATE_BOUNDS = {
   latestParent: { from: 'child_id', to: 'parent_id', aggregate: 'max' },
