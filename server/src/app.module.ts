@@ -22,6 +22,7 @@ import { MatchesModule } from './matches/matches.module.js';
 import { MediaModule } from './media/media.module.js';
 import { MessagesModule } from './messages/messages.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
+import { PairingCheckModule } from './pairing-check/pairing-check.module.js';
 import { PedigreesModule } from './pedigrees/pedigrees.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
@@ -57,6 +58,7 @@ import { ViewingsModule } from './viewings/viewings.module.js';
     MessagesModule,
     NotificationsModule,
     PedigreesModule,
+  PairingCheckModule,
     ReportsModule,
     SearchModule,
     ShareLinksModule,
