@@ -1,6 +1,6 @@
 import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './field.schemas.js';
+import { dateSchema, idSchema, timestampSchema } from './field.schemas.js';
 
 export const DEFAULT_PAGE_SIZE = 20;
 
@@ -41,6 +41,11 @@ export const pageQuerySchema = z.object({
   cursor: createCursorSchema<TimeCursor>(z.tuple([timestampSchema.endsWith('Z'), idSchema])),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+/** The `PageQuery` of a list that is sorted by a calendar date. */
+export const datePageQuerySchema = z.object({
+  cursor: createCursorSchema<TimeCursor>(z.tuple([dateSchema, idSchema])),
+});
 
 /** Sorts `query` newest first, starts it after `cursor`, and selects the extra row that `buildPage` expects. */
 export function paginateNewestFirst<Entity extends ObjectLiteral>(

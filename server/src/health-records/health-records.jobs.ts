@@ -1,0 +1,27 @@
+import type { EntityManager } from 'typeorm';
+import { getReminderTime } from '../common/record-dates.js';
+import { enqueueJob } from '../jobs/job-queue.js';
+import { defineJob } from '../jobs/job.js';
+import type { HealthRecordType } from './health-record.entity.js';
+import type { HealthRecordFields } from './health-records.schemas.js';
+
+export interface DueGroupKey {
+  ownerId: string;
+  type: HealthRecordType;
+  nextDueDate: string;
+}
+
+export const pushHealthReminderJob = defineJob<DueGroupKey>('push_health_reminder');
+
+/** The job is never cancelled: its handler reads which records are still due. */
+export async function scheduleHealthReminder(
+  manager: EntityManager,
+  ownerId: string,
+  { type, nextDueDate }: HealthRecordFields,
+): Promise<void> {
+  if (!nextDueDate) return;
+  const runAt = getReminderTime(nextDueDate);
+  if (runAt <= new Date()) return;
+  const jobKey = `health-reminder:${ownerId}:${type}:${nextDueDate}`;
+  await enqueueJob(manager, pushHealthReminderJob, { ownerId, type, nextDueDate }, { runAt, jobKey });
+}
