@@ -58,7 +58,7 @@ import { ViewingsModule } from './viewings/viewings.module.js';
     MessagesModule,
     NotificationsModule,
     PedigreesModule,
-  PairingCheckModule,
+    PairingCheckModule,
     ReportsModule,
     SearchModule,
     ShareLinksModule,

@@ -7,7 +7,10 @@ const SUPERSEDED_CONDITION = `EXISTS (SELECT 1 FROM health_records newer
     AND (newer.date, newer.created_at, newer.id) > (record.date, record.created_at, record.id))`;
 
 /** Its raw rows are `HealthRecordDto`. */
-export function selectHealthRecords(manager: EntityManager, ownerId: string): SelectQueryBuilder<HealthRecord> {
+export function selectHealthRecords(
+  manager: EntityManager,
+  ownerId: string,
+): SelectQueryBuilder<HealthRecord> {
   return manager
     .createQueryBuilder(HealthRecord, 'record')
     .select('record.id', 'id')

@@ -21,7 +21,9 @@ export type HealthRecordDto = z.infer<typeof healthRecordSchema>;
 
 export const healthRecordPageSchema = createPageSchema('HealthRecordPage', healthRecordSchema);
 
-export const healthRecordBatchSchema = z.object({ items: z.array(healthRecordSchema) }).meta({ id: 'HealthRecordBatch' });
+export const healthRecordBatchSchema = z
+  .object({ items: z.array(healthRecordSchema) })
+  .meta({ id: 'HealthRecordBatch' });
 export type HealthRecordBatchDto = z.infer<typeof healthRecordBatchSchema>;
 
 const healthSummaryItemSchema = z
@@ -29,7 +31,9 @@ const healthSummaryItemSchema = z
   .meta({ id: 'HealthSummaryItem' });
 
 export const healthSummarySchema = z
-  .object({ items: z.array(healthSummaryItemSchema).describe('One item for each recorded type, newest first') })
+  .object({
+    items: z.array(healthSummaryItemSchema).describe('One item for each recorded type, newest first'),
+  })
   .meta({ id: 'HealthSummary', description: "The owner's own record, which nobody has verified" });
 export type HealthSummaryDto = z.infer<typeof healthSummarySchema>;
 

@@ -26,7 +26,11 @@ function assertDatesAreValid({ date, nextDueDate }: HealthRecordFields): void {
   }
 }
 
-async function assertOwnsChickens(manager: EntityManager, ownerId: string, chickenIds: string[]): Promise<void> {
+async function assertOwnsChickens(
+  manager: EntityManager,
+  ownerId: string,
+  chickenIds: string[],
+): Promise<void> {
   const chickens = await manager.find(Chicken, {
     select: { id: true },
     where: { id: Any(chickenIds), ownerId, status: Not('deleted') },
@@ -40,11 +44,23 @@ async function assertOwnsChickens(manager: EntityManager, ownerId: string, chick
 export class HealthRecordsService {
   constructor(private readonly manager: EntityManager) {}
 
-  async listRecords(ownerId: string, chickenId: string, { cursor }: PageQuery): Promise<Page<HealthRecordDto>> {
+  async listRecords(
+    ownerId: string,
+    chickenId: string,
+    { cursor }: PageQuery,
+  ): Promise<Page<HealthRecordDto>> {
     await assertOwnsChickens(this.manager, ownerId, [chickenId]);
     const query = selectHealthRecords(this.manager, ownerId).andWhere({ chickenId });
-    const records = await paginateNewestFirst(query, ['record.date', 'record.id'], cursor).getRawMany<HealthRecordDto>();
-    return buildPage(records, (record) => record, (record) => [record.date, record.id]);
+    const records = await paginateNewestFirst(
+      query,
+      ['record.date', 'record.id'],
+      cursor,
+    ).getRawMany<HealthRecordDto>();
+    return buildPage(
+      records,
+      (record) => record,
+      (record) => [record.date, record.id],
+    );
   }
 
   async getSummary(viewerId: string, chickenId: string): Promise<HealthSummaryDto> {
@@ -79,9 +95,16 @@ export class HealthRecordsService {
     return { items: await query.getRawMany<HealthRecordDto>() };
   }
 
-  async updateRecord(ownerId: string, id: string, request: UpdateHealthRecordRequest): Promise<HealthRecordDto> {
+  async updateRecord(
+    ownerId: string,
+    id: string,
+    request: UpdateHealthRecordRequest,
+  ): Promise<HealthRecordDto> {
     await this.manager.transaction(async (manager) => {
-      const stored = await manager.findOne(HealthRecord, { where: { id, ownerId }, lock: { mode: 'pessimistic_write' } });
+      const stored = await manager.findOne(HealthRecord, {
+        where: { id, ownerId },
+        lock: { mode: 'pessimistic_write' },
+      });
       if (!stored) throw new NotFoundError('Health record', id);
       const record = { ...stored, ...request };
       assertDatesAreValid(record);
@@ -97,7 +120,9 @@ export class HealthRecordsService {
   }
 
   private async getRecord(ownerId: string, id: string): Promise<HealthRecordDto> {
-    const record = await selectHealthRecords(this.manager, ownerId).andWhere({ id }).getRawOne<HealthRecordDto>();
+    const record = await selectHealthRecords(this.manager, ownerId)
+      .andWhere({ id })
+      .getRawOne<HealthRecordDto>();
     if (!record) throw new NotFoundError('Health record', id);
     return record;
   }

@@ -20,11 +20,16 @@ export class HealthRecordsWorker implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobRunner.registerHandler(pushHealthReminderJob, (groupKey) => this.pushReminder(groupKey));
-    this.reminders.registerSource({ channel: 'records', listReminders: (query) => this.listReminders(query) });
+    this.reminders.registerSource({
+      channel: 'records',
+      listReminders: (query) => this.listReminders(query),
+    });
   }
 
   private async pushReminder({ ownerId, type, nextDueDate }: DueGroupKey): Promise<void> {
-    const group = await selectDueGroups(this.manager, ownerId).andWhere({ type, nextDueDate }).getRawOne<DueGroupRow>();
+    const group = await selectDueGroups(this.manager, ownerId)
+      .andWhere({ type, nextDueDate })
+      .getRawOne<DueGroupRow>();
     if (!group) return;
     await this.push.sendToUser(ownerId, 'records', (language) => buildHealthReminderContent(group, language));
   }

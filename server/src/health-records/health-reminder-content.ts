@@ -5,8 +5,14 @@ import type { DueGroupRow } from './health-records.queries.js';
 
 const TITLES: Record<HealthRecordType, Record<Language, string>> = {
   newcastle: { th: 'วันนี้ถึงกำหนดทำวัคซีนนิวคาสเซิล', en: 'Newcastle vaccine is due today' },
-  infectious_bronchitis: { th: 'วันนี้ถึงกำหนดทำวัคซีนหลอดลมอักเสบติดต่อ', en: 'Infectious bronchitis vaccine is due today' },
-  newcastle_and_bronchitis: { th: 'วันนี้ถึงกำหนดทำวัคซีนรวมนิวคาสเซิลและหลอดลมอักเสบติดต่อ', en: 'Newcastle and bronchitis vaccine is due today' },
+  infectious_bronchitis: {
+    th: 'วันนี้ถึงกำหนดทำวัคซีนหลอดลมอักเสบติดต่อ',
+    en: 'Infectious bronchitis vaccine is due today',
+  },
+  newcastle_and_bronchitis: {
+    th: 'วันนี้ถึงกำหนดทำวัคซีนรวมนิวคาสเซิลและหลอดลมอักเสบติดต่อ',
+    en: 'Newcastle and bronchitis vaccine is due today',
+  },
   gumboro: { th: 'วันนี้ถึงกำหนดทำวัคซีนกัมโบโร', en: 'Gumboro vaccine is due today' },
   fowl_pox: { th: 'วันนี้ถึงกำหนดทำวัคซีนฝีดาษไก่', en: 'Fowl pox vaccine is due today' },
   fowl_cholera: { th: 'วันนี้ถึงกำหนดทำวัคซีนอหิวาต์เป็ด-ไก่', en: 'Fowl cholera vaccine is due today' },

@@ -1,7 +1,12 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { CurrentUserId } from '../auth/caller.js';
 import { Responds } from '../common/route.decorators.js';
-import { type PairingCheckDto, type PairingCheckQuery, pairingCheckQuerySchema, pairingCheckSchema } from './pairing-check.schemas.js';
+import {
+  type PairingCheckDto,
+  type PairingCheckQuery,
+  pairingCheckQuerySchema,
+  pairingCheckSchema,
+} from './pairing-check.schemas.js';
 import { PairingCheckService } from './pairing-check.service.js';
 
 @Controller('pairing-check')

@@ -6,7 +6,10 @@ export const MAX_LISTED_COMMON_ANCESTORS = 20;
 
 export const pairingCheckQuerySchema = z
   .object({ sireId: idSchema, damId: idSchema })
-  .refine(({ sireId, damId }) => sireId !== damId, { path: ['damId'], message: 'Expected an id other than sireId' });
+  .refine(({ sireId, damId }) => sireId !== damId, {
+    path: ['damId'],
+    message: 'Expected an id other than sireId',
+  });
 export type PairingCheckQuery = z.infer<typeof pairingCheckQuerySchema>;
 
 const commonAncestorSchema = z

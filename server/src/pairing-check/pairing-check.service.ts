@@ -1,14 +1,29 @@
 import { Injectable } from '@nestjs/common';
 import { sortBy } from 'es-toolkit';
 import { EntityManager } from 'typeorm';
-import { findNodesById, getNodeById, selectNamedNodes, selectReadableNodes } from '../pedigrees/nodes.queries.js';
+import {
+  findNodesById,
+  getNodeById,
+  selectNamedNodes,
+  selectReadableNodes,
+} from '../pedigrees/nodes.queries.js';
 import { assertSexFitsRole } from '../pedigrees/parent-link-rules.js';
 import type { ParentRole } from '../pedigrees/parent-link.entity.js';
 import { findAncestryLinks } from '../pedigrees/parent-links.queries.js';
 import { type NodeRow, toPedigreeNodeDto } from '../pedigrees/pedigrees.mappers.js';
 import { computeInbreedingCoefficient } from './inbreeding-coefficient.js';
-import { MAX_LISTED_COMMON_ANCESTORS, type PairingCheckDto, type PairingCheckQuery, type PairingVerdict } from './pairing-check.schemas.js';
-import { buildPedigreeGraph, type GenerationRange, measureGenerations, type PedigreeGraph } from './pedigree-graph.js';
+import {
+  MAX_LISTED_COMMON_ANCESTORS,
+  type PairingCheckDto,
+  type PairingCheckQuery,
+  type PairingVerdict,
+} from './pairing-check.schemas.js';
+import {
+  buildPedigreeGraph,
+  type GenerationRange,
+  measureGenerations,
+  type PedigreeGraph,
+} from './pedigree-graph.js';
 
 type Ancestry = Map<string, GenerationRange>;
 
@@ -23,7 +38,10 @@ function findCommonAncestors(sireAncestry: Ancestry, damAncestry: Ancestry): Com
     const damRange = damAncestry.get(id);
     return damRange ? [{ id, generationsFromSire: sireRange.min, generationsFromDam: damRange.min }] : [];
   });
-  return sortBy(commonAncestors, [(ancestor) => ancestor.generationsFromSire + ancestor.generationsFromDam, 'id']);
+  return sortBy(commonAncestors, [
+    (ancestor) => ancestor.generationsFromSire + ancestor.generationsFromDam,
+    'id',
+  ]);
 }
 
 function countKnownGenerations(ancestry: Ancestry): number {
@@ -54,7 +72,10 @@ export class PairingCheckService {
       inbreedingCoefficient: computeInbreedingCoefficient(graph, sireId, damId),
       sire,
       dam,
-      commonAncestors: await this.attachNodes(viewerId, commonAncestors.slice(0, MAX_LISTED_COMMON_ANCESTORS)),
+      commonAncestors: await this.attachNodes(
+        viewerId,
+        commonAncestors.slice(0, MAX_LISTED_COMMON_ANCESTORS),
+      ),
       commonAncestorCount: commonAncestors.length,
       hasPendingLinks,
     };
@@ -62,7 +83,9 @@ export class PairingCheckService {
 
   /** A chicken whose sex is not known yet can be checked in either role. */
   private async getPairMember(viewerId: string, role: ParentRole, nodeId: string): Promise<NodeRow> {
-    const query = selectReadableNodes(this.manager, viewerId).andWhere(`(node.kind = 'chicken' OR node.owner_id = :viewerId)`);
+    const query = selectReadableNodes(this.manager, viewerId).andWhere(
+      `(node.kind = 'chicken' OR node.owner_id = :viewerId)`,
+    );
     const node = await getNodeById(query, nodeId);
     if (node.sex !== 'unknown') assertSexFitsRole(node, role);
     return node;
@@ -72,7 +95,10 @@ export class PairingCheckService {
    * Other users' edits ignore the viewer's pending links and can close a cycle with them.
    * The graph then consists of confirmed links only.
    */
-  private async loadGraph(viewerId: string, rootIds: string[]): Promise<{ graph: PedigreeGraph; hasPendingLinks: boolean }> {
+  private async loadGraph(
+    viewerId: string,
+    rootIds: string[],
+  ): Promise<{ graph: PedigreeGraph; hasPendingLinks: boolean }> {
     for (const pendingLinkOwnerId of [viewerId, null]) {
       const links = await findAncestryLinks(this.manager, pendingLinkOwnerId, rootIds);
       const graph = buildPedigreeGraph(rootIds, links);
@@ -81,9 +107,15 @@ export class PairingCheckService {
     throw new Error(`The confirmed ancestry of ${rootIds.join(' and ')} contains a cycle`);
   }
 
-  private async attachNodes(viewerId: string, ancestors: CommonAncestor[]): Promise<PairingCheckDto['commonAncestors']> {
+  private async attachNodes(
+    viewerId: string,
+    ancestors: CommonAncestor[],
+  ): Promise<PairingCheckDto['commonAncestors']> {
     const nodeIds = ancestors.map((ancestor) => ancestor.id);
     const nodes = await findNodesById(selectNamedNodes(this.manager, viewerId), nodeIds);
-    return ancestors.map(({ id, ...generations }) => ({ node: toPedigreeNodeDto(nodes.get(id)), ...generations }));
+    return ancestors.map(({ id, ...generations }) => ({
+      node: toPedigreeNodeDto(nodes.get(id)),
+      ...generations,
+    }));
   }
 }

@@ -14,7 +14,10 @@ import { type NodeRow, toAncestorDto } from './pedigrees.mappers.js';
 import type { AncestorDto } from './pedigrees.schemas.js';
 
 async function lockOwnAncestor(manager: EntityManager, ownerId: string, id: string): Promise<Ancestor> {
-  const ancestor = await manager.findOne(Ancestor, { where: { id, ownerId }, lock: { mode: 'pessimistic_write' } });
+  const ancestor = await manager.findOne(Ancestor, {
+    where: { id, ownerId },
+    lock: { mode: 'pessimistic_write' },
+  });
   if (!ancestor) throw new NotFoundError('Ancestor', id);
   return ancestor;
 }
@@ -28,7 +31,11 @@ export class AncestorsService {
     const rows = await paginateNewestFirst(query, ['node.created_at', 'node.id'], cursor)
       .addSelect('node.created_at', 'createdAt')
       .getRawMany<{ node: NodeRow; createdAt: Date }>();
-    return buildPage(rows, (row) => toAncestorDto(row.node), (row) => [row.createdAt, row.node.id]);
+    return buildPage(
+      rows,
+      (row) => toAncestorDto(row.node),
+      (row) => [row.createdAt, row.node.id],
+    );
   }
 
   async createAncestor(ownerId: string, request: CreateAncestorRequest): Promise<AncestorDto> {
@@ -37,7 +44,10 @@ export class AncestorsService {
       const existing = await manager.findOneBy(Ancestor, { ownerId, clientId: request.clientId });
       if (existing) return existing;
       if ((await manager.countBy(Ancestor, { ownerId })) >= LIMITS.ancestorsPerUser) {
-        throw new ApiError('ancestor_limit_reached', `A user has at most ${LIMITS.ancestorsPerUser} ancestors`);
+        throw new ApiError(
+          'ancestor_limit_reached',
+          `A user has at most ${LIMITS.ancestorsPerUser} ancestors`,
+        );
       }
       return manager.save(Ancestor, { ...request, ownerId });
     });
@@ -56,7 +66,10 @@ export class AncestorsService {
     await this.manager.transaction(async (manager) => {
       await lockOwnAncestor(manager, ownerId, id);
       await lockLineage(manager);
-      const clutchConditions = [{ ownerId, sireId: id }, { ownerId, damId: id }];
+      const clutchConditions = [
+        { ownerId, sireId: id },
+        { ownerId, damId: id },
+      ];
       if (await manager.existsBy(Clutch, clutchConditions)) {
         throw new ApiError('ancestor_in_use', `Ancestor ${id} is a parent of a clutch`);
       }

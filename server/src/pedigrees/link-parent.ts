@@ -5,7 +5,10 @@ import { ParentLink } from './parent-link.entity.js';
 import { pushParentRequestJob } from './parent-requests.jobs.js';
 
 /** Needs the lineage lock. Replaces the child's link in `role`; a link to the same parent keeps its status. */
-export async function linkParent(manager: EntityManager, { child, role, parent }: ProposedLink): Promise<void> {
+export async function linkParent(
+  manager: EntityManager,
+  { child, role, parent }: ProposedLink,
+): Promise<void> {
   const linkKey = { childId: child.id, role };
   if (await manager.existsBy(ParentLink, { ...linkKey, parentId: parent.id })) return;
   await assertLinkIsValid(manager, child.owner.id, { child, role, parent });

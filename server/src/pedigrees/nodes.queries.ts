@@ -59,7 +59,9 @@ export function selectReadableNodes(manager: EntityManager, viewerId: string): N
 }
 
 export function selectOwnNodes(manager: EntityManager, ownerId: string, kind: NodeKind): NodeQuery {
-  return selectReadableNodes(manager, ownerId).andWhere('node.owner_id = :viewerId AND node.kind = :kind', { kind });
+  return selectReadableNodes(manager, ownerId).andWhere('node.owner_id = :viewerId AND node.kind = :kind', {
+    kind,
+  });
 }
 
 /** The viewer's own nodes, deleted ones too, and the visible chickens of matched users. */

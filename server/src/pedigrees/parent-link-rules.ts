@@ -24,7 +24,11 @@ export async function getParentCandidate(
 
 export function assertSexFitsRole({ id, sex }: NodeRow, role: ParentRole): void {
   if (sex !== SEX_BY_ROLE[role]) {
-    throw new FieldError('parent_wrong_sex', `${role}Id`, `Expected a ${SEX_BY_ROLE[role]}, but the sex of ${id} is ${sex}`);
+    throw new FieldError(
+      'parent_wrong_sex',
+      `${role}Id`,
+      `Expected a ${SEX_BY_ROLE[role]}, but the sex of ${id} is ${sex}`,
+    );
   }
 }
 
@@ -44,10 +48,16 @@ async function assertHatchOrder(
   viewerId: string | null,
   { child, role, parent }: ProposedLink,
 ): Promise<void> {
-  const parentDate = parent.hatchDate ?? (await findHatchDateBound(manager, viewerId, parent.id, 'latestParent'));
-  const childDate = child.hatchDate ?? (await findHatchDateBound(manager, viewerId, child.id, 'earliestOffspring'));
+  const parentDate =
+    parent.hatchDate ?? (await findHatchDateBound(manager, viewerId, parent.id, 'latestParent'));
+  const childDate =
+    child.hatchDate ?? (await findHatchDateBound(manager, viewerId, child.id, 'earliestOffspring'));
   if (parentDate && childDate && parentDate > childDate) {
-    throw new FieldError('parent_hatched_after_offspring', `${role}Id`, `${parent.id} hatched after its offspring`);
+    throw new FieldError(
+      'parent_hatched_after_offspring',
+      `${role}Id`,
+      `${parent.id} hatched after its offspring`,
+    );
   }
 }
 

@@ -14,7 +14,11 @@ export const LINK_IN_USE_CONDITION = `NOT EXISTS (SELECT 1 FROM chickens child
 export type AncestryLink = Pick<ParentLink, 'childId' | 'parentId' | 'status'>;
 
 /** Returns the links of `nodeIds` and of all their ancestors. A null `viewerId` follows confirmed links only. */
-export function findAncestryLinks(manager: EntityManager, viewerId: string | null, nodeIds: string[]): Promise<AncestryLink[]> {
+export function findAncestryLinks(
+  manager: EntityManager,
+  viewerId: string | null,
+  nodeIds: string[],
+): Promise<AncestryLink[]> {
   // UNION discards the rows that were already found, so each link is followed once, not once for each path.
   return manager.query<AncestryLink[]>(
     `WITH RECURSIVE ancestry AS (

@@ -16,7 +16,10 @@ const REQUESTER_VISIBLE_CONDITION = buildUserVisibleCondition('requester');
  * Selects other users' links to the viewer's chickens, as `ParentRequestRow`.
  * A confirmed link stays listed after a block, so that the viewer can still revoke it.
  */
-export function selectParentRequests(manager: EntityManager, viewerId: string): SelectQueryBuilder<ParentLink> {
+export function selectParentRequests(
+  manager: EntityManager,
+  viewerId: string,
+): SelectQueryBuilder<ParentLink> {
   return manager
     .createQueryBuilder(ParentLink, 'link')
     .innerJoin(User, 'requester', 'requester.id = link.childOwnerId')
@@ -30,6 +33,10 @@ export function selectParentRequests(manager: EntityManager, viewerId: string): 
     .andWhere(LINK_IN_USE_CONDITION);
 }
 
-export function findParentRequest(manager: EntityManager, viewerId: string, id: string): Promise<ParentRequestRow | undefined> {
+export function findParentRequest(
+  manager: EntityManager,
+  viewerId: string,
+  id: string,
+): Promise<ParentRequestRow | undefined> {
   return selectParentRequests(manager, viewerId).andWhere({ id }).getRawOne<ParentRequestRow>();
 }

@@ -8,7 +8,11 @@ import { findNodesById, getNodeById, selectAllNodes, selectNamedNodes } from './
 import { assertLinkIsValid } from './parent-link-rules.js';
 import { ParentLink } from './parent-link.entity.js';
 import { findParentRequest, type ParentRequestRow, selectParentRequests } from './parent-requests.queries.js';
-import type { ParentRequestDto, ParentRequestPageDto, ParentRequestsQuery } from './parent-requests.schemas.js';
+import type {
+  ParentRequestDto,
+  ParentRequestPageDto,
+  ParentRequestsQuery,
+} from './parent-requests.schemas.js';
 import { type NodeRow, toPedigreeNodeDto } from './pedigrees.mappers.js';
 
 function toParentRequestDto(row: ParentRequestRow, nodes: Map<string, NodeRow>): ParentRequestDto {
@@ -23,7 +27,11 @@ function toParentRequestDto(row: ParentRequestRow, nodes: Map<string, NodeRow>):
   };
 }
 
-async function lockParentRequest(manager: EntityManager, userId: string, id: string): Promise<ParentRequestRow> {
+async function lockParentRequest(
+  manager: EntityManager,
+  userId: string,
+  id: string,
+): Promise<ParentRequestRow> {
   await lockLineage(manager);
   const request = await findParentRequest(manager, userId, id);
   if (!request) throw new NotFoundError('Parent request', id);
@@ -38,10 +46,18 @@ export class ParentRequestsService {
     const query = selectParentRequests(this.manager, userId);
     const pendingCount = await query.clone().andWhere({ status: 'pending' }).getCount();
     if (status) query.andWhere({ status });
-    const rows = await paginateNewestFirst(query, ['link.createdAt', 'link.id'], cursor).getRawMany<ParentRequestRow>();
+    const rows = await paginateNewestFirst(
+      query,
+      ['link.createdAt', 'link.id'],
+      cursor,
+    ).getRawMany<ParentRequestRow>();
     const nodeIds = rows.flatMap((row) => [row.childId, row.parentId]);
     const nodes = await findNodesById(selectNamedNodes(this.manager, userId), nodeIds);
-    const page = buildPage(rows, (row) => toParentRequestDto(row, nodes), (row) => [row.createdAt, row.id]);
+    const page = buildPage(
+      rows,
+      (row) => toParentRequestDto(row, nodes),
+      (row) => [row.createdAt, row.id],
+    );
     return { ...page, pendingCount };
   }
 

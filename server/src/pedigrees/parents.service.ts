@@ -7,7 +7,12 @@ import { applyNodeFilters, getNodeById, selectOwnNodes, selectParentCandidates }
 import { getParentCandidate } from './parent-link-rules.js';
 import { PARENT_ROLES, ParentLink } from './parent-link.entity.js';
 import { type NodeKind, type NodeRow, toNamedNodeDto } from './pedigrees.mappers.js';
-import type { NamedNodeDto, ParentCandidatesQuery, PedigreeDto, SetParentsRequest } from './pedigrees.schemas.js';
+import type {
+  NamedNodeDto,
+  ParentCandidatesQuery,
+  PedigreeDto,
+  SetParentsRequest,
+} from './pedigrees.schemas.js';
 import { PedigreesService } from './pedigrees.service.js';
 
 interface CandidateRow {
@@ -26,7 +31,10 @@ export class ParentsService {
   ) {}
 
   /** Lists the user's own chickens and ancestors before the chickens of matched users, each newest first. */
-  async listCandidates(userId: string, { cursor, ...filters }: ParentCandidatesQuery): Promise<Page<NamedNodeDto>> {
+  async listCandidates(
+    userId: string,
+    { cursor, ...filters }: ParentCandidatesQuery,
+  ): Promise<Page<NamedNodeDto>> {
     const query = applyNodeFilters(selectParentCandidates(this.manager, userId), filters)
       .addSelect(IS_OWN_EXPRESSION, 'isOwn')
       .addSelect('node.created_at', 'createdAt')
@@ -45,7 +53,12 @@ export class ParentsService {
     );
   }
 
-  async setParents(userId: string, childKind: NodeKind, childId: string, request: SetParentsRequest): Promise<PedigreeDto> {
+  async setParents(
+    userId: string,
+    childKind: NodeKind,
+    childId: string,
+    request: SetParentsRequest,
+  ): Promise<PedigreeDto> {
     await this.manager.transaction(async (manager) => {
       await lockLineage(manager);
       const child = await getNodeById(selectOwnNodes(manager, userId, childKind), childId);

@@ -15,6 +15,12 @@ import { PedigreesService } from './pedigrees.service.js';
 @Module({
   imports: [TypeOrmModule.forFeature([Ancestor, ParentLink]), NotificationsModule],
   controllers: [PedigreesController, AncestorsController, ParentRequestsController],
-  providers: [PedigreesService, ParentsService, AncestorsService, ParentRequestsService, ParentRequestsWorker],
+  providers: [
+    PedigreesService,
+    ParentsService,
+    AncestorsService,
+    ParentRequestsService,
+    ParentRequestsWorker,
+  ],
 })
 export class PedigreesModule {}

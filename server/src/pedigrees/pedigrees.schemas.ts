@@ -25,7 +25,9 @@ const pedigreeChickenSchema = namedNodeSchema
     hatchDate: dateSchema,
     flockStatus: flockStatusSchema,
     cover: mediaSchema.nullable(),
-    isDeleted: z.boolean().describe('A deleted chicken has no page to open, and only its owner sees its name'),
+    isDeleted: z
+      .boolean()
+      .describe('A deleted chicken has no page to open, and only its owner sees its name'),
   })
   .meta({ id: 'PedigreeChicken' });
 export type PedigreeChickenDto = z.infer<typeof pedigreeChickenSchema>;
@@ -70,7 +72,9 @@ export type SetParentsRequest = z.infer<typeof setParentsRequestSchema>;
 
 export const nodeFiltersSchema = z.object({
   sex: parentSexSchema.optional(),
-  query: createTextSchema(0, LIMITS.searchQueryMaxLength).optional().describe('Part of a name or band number'),
+  query: createTextSchema(0, LIMITS.searchQueryMaxLength)
+    .optional()
+    .describe('Part of a name or band number'),
 });
 export type NodeFilters = z.infer<typeof nodeFiltersSchema>;
 

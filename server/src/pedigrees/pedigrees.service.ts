@@ -3,7 +3,13 @@ import { EntityManager } from 'typeorm';
 import { getChickenById, getChickenPage, selectReadableChickens } from '../chickens/chickens.queries.js';
 import type { ChickenDto } from '../chickens/chickens.schemas.js';
 import type { Page, PageQuery } from '../common/pagination.js';
-import { findNodesById, getNodeById, selectNamedNodes, selectOwnNodes, selectReadableNodes } from './nodes.queries.js';
+import {
+  findNodesById,
+  getNodeById,
+  selectNamedNodes,
+  selectOwnNodes,
+  selectReadableNodes,
+} from './nodes.queries.js';
 import { ParentLink, type ParentRole } from './parent-link.entity.js';
 import { buildLinkCountsCondition } from './parent-links.queries.js';
 import { toPedigreeNodeDto } from './pedigrees.mappers.js';
@@ -20,7 +26,10 @@ export class PedigreesService {
   constructor(private readonly manager: EntityManager) {}
 
   async getChickenPedigree(viewerId: string, chickenId: string): Promise<PedigreeDto> {
-    await getNodeById(selectReadableNodes(this.manager, viewerId).andWhere(`node.kind = 'chicken'`), chickenId);
+    await getNodeById(
+      selectReadableNodes(this.manager, viewerId).andWhere(`node.kind = 'chicken'`),
+      chickenId,
+    );
     return this.loadPedigree(viewerId, chickenId);
   }
 

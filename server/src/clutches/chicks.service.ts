@@ -1,0 +1,75 @@
+import { Injectable } from '@nestjs/common';
+import { Any, EntityManager } from 'typeorm';
+import { FieldError } from '../errors/api-error.js';
+import { Chick } from './chick.entity.js';
+import type { AddChicksRequest, UpdateChickRequest } from './chicks.schemas.js';
+import { getChickLimit } from './clutch-rules.js';
+import { lockOwnChick, lockOwnClutch } from './clutches.queries.js';
+import type { ClutchDetailDto } from './clutches.schemas.js';
+import { ClutchesService } from './clutches.service.js';
+
+async function assertBandNumbersUnused(
+  manager: EntityManager,
+  clutchId: string,
+  field: string,
+  bandNumbers: string[],
+): Promise<void> {
+  const chick = await manager.findOneBy(Chick, { clutchId, bandNumber: Any(bandNumbers) });
+  if (chick) {
+    throw new FieldError(
+      'band_number_taken',
+      field,
+      `A chick of this clutch has band number ${chick.bandNumber}`,
+    );
+  }
+}
+
+@Injectable()
+export class ChicksService {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly clutches: ClutchesService,
+  ) {}
+
+  async addChicks(
+    ownerId: string,
+    clutchId: string,
+    { clientId, bandNumbers }: AddChicksRequest,
+  ): Promise<ClutchDetailDto> {
+    await this.manager.transaction(async (manager) => {
+      const clutch = await lockOwnClutch(manager, ownerId, clutchId);
+      if (await manager.existsBy(Chick, { clutchId, clientId })) return;
+      await assertBandNumbersUnused(manager, clutchId, 'bandNumbers', bandNumbers);
+      const chickCount = (await manager.countBy(Chick, { clutchId })) + bandNumbers.length;
+      const { field, count } = getChickLimit(clutch);
+      if (chickCount > count) {
+        throw new FieldError(
+          'chick_count_too_high',
+          'bandNumbers',
+          `${chickCount} chicks exceed ${field}, ${count}`,
+        );
+      }
+      const chicks = bandNumbers.map((bandNumber) => ({ clutchId, clientId, bandNumber }));
+      await manager.insert(Chick, chicks);
+    });
+    return this.clutches.getClutch(ownerId, clutchId);
+  }
+
+  async updateChick(ownerId: string, id: string, request: UpdateChickRequest): Promise<ClutchDetailDto> {
+    const { clutchId } = await this.manager.transaction(async (manager) => {
+      const { chick } = await lockOwnChick(manager, ownerId, id);
+      if (request.bandNumber && request.bandNumber !== chick.bandNumber) {
+        await assertBandNumbersUnused(manager, chick.clutchId, 'bandNumber', [request.bandNumber]);
+      }
+      return manager.save(Chick, { ...chick, ...request });
+    });
+    return this.clutches.getClutch(ownerId, clutchId);
+  }
+
+  async deleteChick(ownerId: string, id: string): Promise<void> {
+    await this.manager.transaction(async (manager) => {
+      await lockOwnChick(manager, ownerId, id);
+      await manager.delete(Chick, id);
+    });
+  }
+}
