@@ -44,8 +44,6 @@ async function decodePhoto(bytes: Buffer): Promise<Sharp> {
     .autoOrient()
     .resize(LIMITS.photoMaxSidePx, LIMITS.photoMaxSidePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    // Without an output profile, sharp leaves a 16-bit image in Display P3.
-    .withIccProfile('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch(throwUndecodablePhoto);
