@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { EntityManager, Not } from 'typeorm';
 import { LIMITS } from '../common/limits.js';
 import { ApiError, NotFoundError } from '../errors/api-error.js';
+import { assertLineageAllowsEdit } from '../pedigrees/lineage-rules.js';
 import { User } from '../users/user.entity.js';
 import { deleteChickenMedia, replaceChickenMedia } from './chicken-media.js';
 import type { CreateChickenRequest, UpdateChickenRequest } from './chicken-requests.schemas.js';
@@ -47,6 +48,7 @@ export class ChickenEditingService {
     if (fields.hatchDate) assertHatchDateNotInFuture(fields.hatchDate);
     return this.manager.transaction(async (manager) => {
       const chicken = await this.lockOwnChicken(manager, ownerId, chickenId);
+      await assertLineageAllowsEdit(manager, chicken, fields);
       const { breed, breedOther, isPublished } = { ...chicken, ...fields };
       await manager.update(Chicken, chickenId, {
         ...fields,
