@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Response } from 'express';
 import { EntityManager } from 'typeorm';
+import { AccountDeletion } from '../account-deletion/account-deletion.entity.js';
 import { Chicken } from '../chickens/chicken.entity.js';
 import { NotFoundError } from '../errors/api-error.js';
 import { User } from '../users/user.entity.js';
@@ -24,12 +25,13 @@ export class PublicMediaService {
   private isPublic(mediaId: string): Promise<boolean> {
     return this.manager
       .createQueryBuilder(Media, 'media')
+      .leftJoin(AccountDeletion, 'deletion', 'deletion.accountId = media.uploaderId')
       .leftJoin(User, 'uploader', 'uploader.id = media.uploaderId')
       .leftJoin(Chicken, 'chicken', 'chicken.id = media.chickenId')
       .where(`media.id = :mediaId AND media.uploadState = 'uploaded' AND media.purpose <> 'message'`, {
         mediaId,
       })
-      .andWhere(`(uploader.id IS NULL OR uploader.status = 'active')`)
+      .andWhere(`deletion.accountId IS NULL AND (uploader.id IS NULL OR uploader.status = 'active')`)
       .andWhere(
         `(chicken.id IS NULL OR chicken.status IN ('active', 'draft')
           OR (chicken.status = 'hidden' AND chicken.isAutoHidden))`,
