@@ -6,13 +6,7 @@ import type { Language } from '../users/user.entity.js';
 
 dayjs.extend(buddhistEra);
 
-const DATE_FORMATS = { th: 'D MMM BBBB', en: 'D MMM YYYY' };
 const DATE_TIME_FORMATS = { th: 'D MMM BBBB HH:mm น.', en: 'D MMM YYYY, HH:mm' };
-
-/** Formats a calendar date (`YYYY-MM-DD`) as `9 ม.ค. 2570` or `9 Jan 2027`. */
-export function formatDate(date: string, language: Language): string {
-  return dayjs(date).locale(language).format(DATE_FORMATS[language]);
-}
 
 /** Formats an instant in Bangkok time, as `9 ม.ค. 2570 10:00 น.` or `9 Jan 2027, 10:00`. */
 export function formatDateTime(instant: Date, language: Language): string {

@@ -4,6 +4,7 @@ import { buildViewingJson, type ViewingRow } from './viewings.queries.js';
 import type { ViewingDto } from './viewings.schemas.js';
 
 /**
+ * The caller must hold the row locks of the matches.
  * Returns the cancelled viewings, for the caller to emit as `viewing:update` after the commit.
  * Their reminder jobs stay in the queue and send nothing, because a reminder requires the status `accepted`.
  */

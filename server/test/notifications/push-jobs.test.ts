@@ -6,9 +6,10 @@ import { Match } from '../../src/matches/match.entity.js';
 import { appendMessage } from '../../src/messages/append-message.js';
 import { pushMatchJob, pushMessageJob } from '../../src/notifications/notifications.jobs.js';
 import { User } from '../../src/users/user.entity.js';
-import { createMatchedUsers, insertBlock, insertUpload } from '../support/factories.js';
+import { createMatchedUsers, createUser, insertBlock, insertChicken, insertUpload } from '../support/factories.js';
 import { runJobs } from '../support/jobs.js';
 import { getPushes, registerDeviceToken } from '../support/notifications.js';
+import { connectSocket } from '../support/sockets.js';
 import { useTestApp } from '../support/test-app.js';
 
 const app = useTestApp();
@@ -54,6 +55,19 @@ describe('match push', () => {
     ]);
   });
 
+  it('goes once to the other user when a like completes the match and is repeated', async () => {
+    const [user, otherUser] = [await createUser(app), await createUser(app)];
+    const tokens = [await registerDeviceToken(user), await registerDeviceToken(otherUser)];
+    const buildLike = (chicken) => ({ clientId: randomUUID(), chickenId: chicken.id, action: 'like' });
+    await otherUser.post('/swipes', buildLike(await insertChicken(app, user)));
+    const like = buildLike(await insertChicken(app, otherUser));
+
+    await Promise.all([user.post('/swipes', like), user.post('/swipes', like)]);
+    await runJobs(app, pushMatchJob.name);
+
+    expect(tokens.map((token) => getPushes(app, token).length)).toEqual([0, 1]);
+  });
+
   it('is skipped after a block', async () => {
     const { match, userA, userB, tokenB } = await createChat();
     await insertBlock(app, userA, userB);
@@ -74,6 +88,18 @@ describe('message push', () => {
     expect(getPushes(app, tokenB)).toEqual([
       { token: tokenB, title: 'ไร่สุข', body: 'สวัสดี', channel: 'messages', path: `/chat/${match.id}` },
     ]);
+    expect(getPushes(app, tokenA)).toEqual([]);
+  });
+
+  it('does not go to a token that another account has since registered', async () => {
+    const { match, userB, tokenA } = await createChat();
+    await registerDeviceToken(await createUser(app), tokenA);
+    const socket = await connectSocket(app, userB);
+
+    const result = await socket.emitWithAck('message:send', { matchId: match.id, clientId: randomUUID(), kind: 'text', body: 'Hello' });
+    await runJobs(app, pushMessageJob.name);
+
+    expect(result.message.body).toBe('Hello');
     expect(getPushes(app, tokenA)).toEqual([]);
   });
 

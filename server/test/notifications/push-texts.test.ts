@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { formatDate, formatDateTime } from '../../src/notifications/date-formats.js';
+import { formatDateTime } from '../../src/notifications/date-formats.js';
 import { truncateText } from '../../src/notifications/truncate-text.js';
 
 describe('formatDateTime', () => {
@@ -9,15 +9,6 @@ describe('formatDateTime', () => {
     ['2026-12-31T17:05Z', 'th', '1 ม.ค. 2570 00:05 น.'],
   ])('formats %s in %s as %s', (instant, language, expected) => {
     expect(formatDateTime(new Date(instant), language)).toBe(expected);
-  });
-});
-
-describe('formatDate', () => {
-  it.each([
-    ['2024-02-29', 'th', '29 ก.พ. 2567'],
-    ['2026-03-01', 'en', '1 Mar 2026'],
-  ])('formats %s in %s as %s', (date, language, expected) => {
-    expect(formatDate(date, language)).toBe(expected);
   });
 });
 
