@@ -6,7 +6,13 @@ import { Match } from '../../src/matches/match.entity.js';
 import { appendMessage } from '../../src/messages/append-message.js';
 import { pushMatchJob, pushMessageJob } from '../../src/notifications/notifications.jobs.js';
 import { User } from '../../src/users/user.entity.js';
-import { createMatchedUsers, createUser, insertBlock, insertChicken, insertUpload } from '../support/factories.js';
+import {
+  createMatchedUsers,
+  createUser,
+  insertBlock,
+  insertChicken,
+  insertUpload,
+} from '../support/factories.js';
 import { runJobs } from '../support/jobs.js';
 import { getPushes, registerDeviceToken } from '../support/notifications.js';
 import { connectSocket } from '../support/sockets.js';
@@ -96,7 +102,12 @@ describe('message push', () => {
     await registerDeviceToken(await createUser(app), tokenA);
     const socket = await connectSocket(app, userB);
 
-    const result = await socket.emitWithAck('message:send', { matchId: match.id, clientId: randomUUID(), kind: 'text', body: 'Hello' });
+    const result = await socket.emitWithAck('message:send', {
+      matchId: match.id,
+      clientId: randomUUID(),
+      kind: 'text',
+      body: 'Hello',
+    });
     await runJobs(app, pushMessageJob.name);
 
     expect(result.message.body).toBe('Hello');
