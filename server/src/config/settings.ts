@@ -18,7 +18,7 @@ const settingsSchema = z
     SMS_DAILY_LIMIT: z.coerce.number().int().min(1).default(1000),
     PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
     PUSH_GATEWAY_TOKEN: z.string().optional(),
-    IOS_BUNDLE_ID: z.string().optional(),
+    IOS_BUNDLE_ID: z.string().default('app.kaingam'),
   })
   .readonly();
 

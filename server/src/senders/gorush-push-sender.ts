@@ -13,7 +13,7 @@ const gorushResponseSchema = z.object({
 export class GorushPushSender implements PushSender {
   constructor(
     private readonly gateway: GatewayOptions,
-    private readonly iosBundleId?: string,
+    private readonly iosBundleId: string,
   ) {}
 
   async send(pushToken: PushToken, payload: PushPayload): Promise<void> {
