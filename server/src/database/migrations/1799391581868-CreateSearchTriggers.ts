@@ -70,7 +70,8 @@ const USER_TRIGGERS = `
   BEGIN
     PERFORM refresh_user_search_documents(ARRAY[NEW.id]);
     -- Without the lock, a concurrent update of a chicken would index the previous display_name.
-    PERFORM refresh_chicken_search_documents(ARRAY(SELECT id FROM chickens WHERE owner_id = NEW.id FOR SHARE));
+    PERFORM refresh_chicken_search_documents(
+      ARRAY(SELECT id FROM chickens WHERE owner_id = NEW.id ORDER BY id FOR SHARE));
     RETURN NULL;
   END $$;
   CREATE TRIGGER search_update AFTER UPDATE ON users FOR EACH ROW
