@@ -14,24 +14,24 @@ const BUILD_SUFFIXES = `
     RETURN array_to_tsvector(suffixes);
   END $$`;
 
+// They take rows, not ids: during a bulk insert the table has no statistics, and a join with it is quadratic.
 const REFRESH_DOCUMENTS = `
-  CREATE FUNCTION refresh_chicken_search_documents(chicken_ids uuid[]) RETURNS void LANGUAGE sql AS $$
-    DELETE FROM chicken_search_documents WHERE chicken_id IN (SELECT unnest(chicken_ids));
+  CREATE FUNCTION refresh_chicken_search_documents(changed chickens[]) RETURNS void LANGUAGE sql AS $$
+    DELETE FROM chicken_search_documents WHERE chicken_id IN (SELECT id FROM unnest(changed));
     INSERT INTO chicken_search_documents (chicken_id, breed, province, created_at, suffixes)
     SELECT chicken.id, chicken.breed, chicken.province, chicken.created_at,
       build_search_suffixes(chicken.name) || build_search_suffixes(chicken.breed_other)
         || build_search_suffixes(chicken.color) || build_search_suffixes(owner.display_name)
-    FROM chickens chicken JOIN users owner ON owner.id = chicken.owner_id
-    WHERE chicken.id IN (SELECT unnest(chicken_ids))
-      AND chicken.status = 'active' AND chicken.flock_status = 'in_flock' AND owner.status = 'active'
+    FROM unnest(changed) chicken JOIN users owner ON owner.id = chicken.owner_id
+    WHERE chicken.status = 'active' AND chicken.flock_status = 'in_flock' AND owner.status = 'active'
     ORDER BY chicken.created_at;
   $$;
 
-  CREATE FUNCTION refresh_user_search_documents(user_ids uuid[]) RETURNS void LANGUAGE sql AS $$
-    DELETE FROM user_search_documents WHERE user_id IN (SELECT unnest(user_ids));
+  CREATE FUNCTION refresh_user_search_documents(changed users[]) RETURNS void LANGUAGE sql AS $$
+    DELETE FROM user_search_documents WHERE user_id IN (SELECT id FROM unnest(changed));
     INSERT INTO user_search_documents (user_id, province, created_at, suffixes)
     SELECT id, province, created_at, build_search_suffixes(display_name)
-    FROM users WHERE id IN (SELECT unnest(user_ids)) AND status = 'active'
+    FROM unnest(changed) WHERE status = 'active'
     ORDER BY created_at;
   $$`;
 
@@ -40,7 +40,7 @@ const CHICKEN_TRIGGERS = `
   BEGIN
     -- A concurrent update of the owner cannot see these chickens, so one transaction waits for the other.
     PERFORM FROM users WHERE id IN (SELECT owner_id FROM inserted) FOR SHARE;
-    PERFORM refresh_chicken_search_documents(ARRAY(SELECT id FROM inserted));
+    PERFORM refresh_chicken_search_documents(ARRAY(SELECT inserted::chickens FROM inserted));
     RETURN NULL;
   END $$;
   CREATE TRIGGER search_insert AFTER INSERT ON chickens REFERENCING NEW TABLE AS inserted
@@ -48,7 +48,7 @@ const CHICKEN_TRIGGERS = `
 
   CREATE FUNCTION index_updated_chicken() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
-    PERFORM refresh_chicken_search_documents(ARRAY[NEW.id]);
+    PERFORM refresh_chicken_search_documents(ARRAY[NEW]);
     RETURN NULL;
   END $$;
   CREATE TRIGGER search_update AFTER UPDATE ON chickens FOR EACH ROW
@@ -60,7 +60,7 @@ const CHICKEN_TRIGGERS = `
 const USER_TRIGGERS = `
   CREATE FUNCTION index_inserted_users() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
-    PERFORM refresh_user_search_documents(ARRAY(SELECT id FROM inserted));
+    PERFORM refresh_user_search_documents(ARRAY(SELECT inserted::users FROM inserted));
     RETURN NULL;
   END $$;
   CREATE TRIGGER search_insert AFTER INSERT ON users REFERENCING NEW TABLE AS inserted
@@ -68,10 +68,10 @@ const USER_TRIGGERS = `
 
   CREATE FUNCTION index_updated_user() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
-    PERFORM refresh_user_search_documents(ARRAY[NEW.id]);
+    PERFORM refresh_user_search_documents(ARRAY[NEW]);
     -- Without the lock, a concurrent update of a chicken would index the previous display_name.
     PERFORM refresh_chicken_search_documents(
-      ARRAY(SELECT id FROM chickens WHERE owner_id = NEW.id ORDER BY id FOR SHARE));
+      ARRAY(SELECT chickens FROM chickens WHERE owner_id = NEW.id ORDER BY id FOR SHARE));
     RETURN NULL;
   END $$;
   CREATE TRIGGER search_update AFTER UPDATE ON users FOR EACH ROW
@@ -119,8 +119,8 @@ export class CreateSearchTriggers1799391581868 implements MigrationInterface {
     ]) {
       await queryRunner.query(sql);
     }
-    await queryRunner.query('SELECT refresh_user_search_documents(ARRAY(SELECT id FROM users))');
-    await queryRunner.query('SELECT refresh_chicken_search_documents(ARRAY(SELECT id FROM chickens))');
+    await queryRunner.query('SELECT refresh_user_search_documents(ARRAY(SELECT users FROM users))');
+    await queryRunner.query('SELECT refresh_chicken_search_documents(ARRAY(SELECT chickens FROM chickens))');
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
