@@ -41,7 +41,7 @@ export function toSharedChickenView(
     ...chicken,
     pageUrl,
     // LINE and Facebook cache an image by its URL, so the URL changes with the cover photo.
-    preview: { url: `${pageUrl}/preview.jpg?cover=${chicken.media[0]?.id}`, ...PREVIEW_SIZE },
+    preview: { url: `${pageUrl}/preview.jpg?${chicken.media[0]?.id}`, ...PREVIEW_SIZE },
     slides: chicken.media.map((media, index) => ({
       ...media,
       isVideo: media.kind === 'video',

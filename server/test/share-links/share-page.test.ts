@@ -62,7 +62,13 @@ describe('GET /share/:token', () => {
   it("escapes users' text", async () => {
     const markup = '"><i>{{language}}';
     await app.manager.update(User, owner.id, { displayName: markup });
-    const fields = { name: markup, breedOther: markup, color: markup, bloodline: markup, description: markup };
+    const fields = {
+      name: markup,
+      breedOther: markup,
+      color: markup,
+      bloodline: markup,
+      description: markup,
+    };
     const pagePath = await shareChicken(await insertChicken(app, owner, { breed: 'other', ...fields }));
 
     const { text } = await app.anonymous.get(pagePath);
@@ -126,7 +132,10 @@ describe('an unavailable link', () => {
     await app.anonymous.get(`${pagePath}/preview.jpg`).expect(404);
   });
 
-  it.each(['/share/truncated', '/share/%00', '/share/assets/page.hbs'])('is an HTML 404 at %s', async (path) => {
-    await app.anonymous.get(path).expect(404).expect('Content-Type', /html/);
-  });
+  it.each(['/share/truncated', '/share/%00', '/share/assets/page.hbs'])(
+    'is an HTML 404 at %s',
+    async (path) => {
+      await app.anonymous.get(path).expect(404).expect('Content-Type', /html/);
+    },
+  );
 });

@@ -14,13 +14,13 @@
 }
 
 @font-face {
-  font-family: 'Noto Sans Thai Looped';
+  font-family: "Noto Sans Thai Looped";
   font-display: swap;
   src: url(noto-sans-thai-looped-latin-400-normal.woff2);
 }
 
 @font-face {
-  font-family: 'Noto Sans Thai Looped';
+  font-family: "Noto Sans Thai Looped";
   font-display: swap;
   src: url(noto-sans-thai-looped-thai-400-normal.woff2);
   unicode-range: U+0E01-0E5B;
@@ -29,7 +29,7 @@
 :root {
   color-scheme: light dark;
   --heading-font: Mitr, sans-serif;
-  --body-font: 'Noto Sans Thai Looped', sans-serif;
+  --body-font: "Noto Sans Thai Looped", sans-serif;
   --background: #fafafa;
   --surface: #ffffff;
   --field: #f3f4f6;
