@@ -11,6 +11,7 @@ import { User } from '../users/user.entity.js';
 import { cancelFutureViewings } from '../viewings/cancel-future-viewings.js';
 import { AccountDeletion } from './account-deletion.entity.js';
 import { deleteSwipes } from './delete-swipes.js';
+import { lockDeletions } from './lock-deletions.js';
 
 @Injectable()
 export class AccountDeletionService {
@@ -24,6 +25,7 @@ export class AccountDeletionService {
   /** Signs the user out and hides the user's content. `AccountPurgeService` removes the data later. */
   async deleteAccount(userId: string): Promise<void> {
     const { matches, cancelledViewings } = await this.manager.transaction(async (manager) => {
+      await lockDeletions(manager);
       await this.closeAccount(manager, userId);
       await deleteSwipes(manager, userId);
       const matches = await this.lockMatches(manager, userId);

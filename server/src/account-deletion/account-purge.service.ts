@@ -3,6 +3,7 @@ import { EntityManager } from 'typeorm';
 import { enqueueJob } from '../jobs/job-queue.js';
 import { AccountDeletion } from './account-deletion.entity.js';
 import { purgeAccountJob } from './account-deletion.jobs.js';
+import { lockDeletions } from './lock-deletions.js';
 import { purgeUserData } from './purge-user-data.js';
 
 /** Longer than any request, so that an upload or write that was running at the deletion is purged too. */
@@ -32,6 +33,7 @@ export class AccountPurgeService {
   /** One transaction: an interrupted purge changes nothing, and a repeated one finds no `AccountDeletion`. */
   async purgeAccount(accountId: string): Promise<void> {
     await this.manager.transaction(async (manager) => {
+      await lockDeletions(manager);
       const { affected } = await manager
         .createQueryBuilder()
         .delete()

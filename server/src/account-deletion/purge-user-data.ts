@@ -9,10 +9,12 @@ import { deleteMedia } from '../media/media-attachments.js';
 import { Media } from '../media/media.entity.js';
 import { Message } from '../messages/message.entity.js';
 import { Report } from '../reports/report.entity.js';
+import { ShareLink } from '../share-links/share-link.entity.js';
 import { Swipe } from '../swipes/swipe.entity.js';
 import { User } from '../users/user.entity.js';
 import { Viewing } from '../viewings/viewing.entity.js';
 import { deleteSwipes } from './delete-swipes.js';
+import { purgeBreedingRecords } from './purge-breeding-records.js';
 
 const MEDIA_BATCH_SIZE = 1000;
 
@@ -70,12 +72,14 @@ async function purgeMedia(manager: EntityManager, uploaderId: string): Promise<v
 }
 
 async function purgeChickens(manager: EntityManager, ownerId: string): Promise<void> {
-  await manager
-    .createQueryBuilder()
-    .delete()
-    .from(Swipe)
-    .where('chicken_id IN (SELECT id FROM chickens WHERE owner_id = :ownerId)', { ownerId })
-    .execute();
+  for (const entity of [Swipe, ShareLink]) {
+    await manager
+      .createQueryBuilder()
+      .delete()
+      .from(entity)
+      .where('chicken_id IN (SELECT id FROM chickens WHERE owner_id = :ownerId)', { ownerId })
+      .execute();
+  }
   await manager.update(Chicken, { ownerId }, EMPTY_CHICKEN);
 }
 
@@ -86,6 +90,7 @@ export async function purgeUserData(manager: EntityManager, userId: string): Pro
   await manager.delete(RetainedIdentifier, { accountId: userId, isSuspended: false });
   await purgeInteractions(manager, userId);
   await purgeReports(manager, userId);
+  await purgeBreedingRecords(manager, userId);
   await purgeMedia(manager, userId);
   await purgeChickens(manager, userId);
 }
