@@ -10,12 +10,18 @@ export class ChatReadOnlyError extends ApiError {
   }
 }
 
-/** Returns a SQL condition: the match is active, both members are active, and neither blocks the other. */
-export function buildMatchOpenCondition(matchAlias: string): string {
-  const [userAId, userBId] = [`${matchAlias}.user_a_id`, `${matchAlias}.user_b_id`];
+/**
+ * Returns a SQL condition: the match is active, both members are active, and neither blocks the other.
+ * A list passes its viewer's parameter as `userId`; with two columns, PostgreSQL may hash the whole blocks table.
+ */
+export function buildMatchOpenCondition(
+  matchAlias: string,
+  userId = `${matchAlias}.user_a_id`,
+  otherUserId = `${matchAlias}.user_b_id`,
+): string {
   return `(${matchAlias}.status = 'active'
-    AND NOT EXISTS (SELECT 1 FROM users WHERE id IN (${userAId}, ${userBId}) AND status <> 'active')
-    AND ${buildNotBlockedCondition(userAId, userBId)})`;
+    AND NOT EXISTS (SELECT 1 FROM users WHERE id IN (${userId}, ${otherUserId}) AND status <> 'active')
+    AND ${buildNotBlockedCondition(otherUserId, userId)})`;
 }
 
 /** Returns the unique key of the match between two users. */

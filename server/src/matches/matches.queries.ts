@@ -14,7 +14,8 @@ function buildViewerCase(columnForA: string, columnForB: string): string {
   return `(CASE WHEN match.user_a_id = :viewerId THEN match.${columnForA} ELSE match.${columnForB} END)`;
 }
 
-const IS_OPEN = buildMatchOpenCondition('match');
+const OTHER_USER_ID = buildViewerCase('user_b_id', 'user_a_id');
+const IS_OPEN = buildMatchOpenCondition('match', ':viewerId', OTHER_USER_ID);
 
 export const NEW_MATCH_CONDITION = `(match.last_sequence = 0 AND ${IS_OPEN})`;
 
@@ -59,7 +60,7 @@ const MATCH_ROW_SELECTION = Object.entries(MATCH_ROW_COLUMNS)
 export function selectMatches(manager: EntityManager, viewerId: string): SelectQueryBuilder<Match> {
   return manager
     .createQueryBuilder(Match, 'match')
-    .innerJoin(User, 'other_user', `other_user.id = ${buildViewerCase('user_b_id', 'user_a_id')}`)
+    .innerJoin(User, 'other_user', `other_user.id = ${OTHER_USER_ID}`)
     .select(MATCH_ROW_SELECTION)
     .where(':viewerId IN (match.userAId, match.userBId)', { viewerId, now: new Date() });
 }
