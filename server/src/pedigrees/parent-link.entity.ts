@@ -8,11 +8,11 @@ export type ParentRole = (typeof PARENT_ROLES)[number];
 export const SEX_BY_ROLE = { sire: 'rooster', dam: 'hen' } as const;
 
 export const PARENT_LINK_STATUSES = ['pending', 'confirmed'] as const;
-export type ParentLinkStatus = (typeof PARENT_LINK_STATUSES)[number];
+type ParentLinkStatus = (typeof PARENT_LINK_STATUSES)[number];
 
 /**
  * An edge of the pedigree graph. `childId` and `parentId` each identify a chicken or a name-only ancestor,
- * so they have no foreign key: a chicken row is never removed, and an ancestor is removed with its links.
+ * so they have no foreign key. An id whose row was purged with its account is an unnamed node.
  */
 @Entity('parent_links')
 @Unique(['childId', 'role'])
