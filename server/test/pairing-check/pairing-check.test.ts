@@ -1,8 +1,10 @@
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { Chicken } from '../../src/chickens/chicken.entity.js';
+import { runPurge } from '../support/accounts.js';
 import {
   confirmPendingRequests,
+  createAncestor,
   getRejection,
   insertHen,
   insertRooster,
@@ -133,6 +135,22 @@ describe('a pairing across users', () => {
     expect(body.commonAncestors).toEqual([
       { node: { kind: 'unnamed' }, generationsFromSire: 1, generationsFromDam: 1 },
     ]);
+  });
+
+  it('counts the name-only ancestor of a purged account', async () => {
+    const grandsire = await createAncestor(roosterOwner);
+    const [aunt, cousin] = await Promise.all([insertHen(app, roosterOwner), insertRooster(app, henOwner)]);
+    await setParents(roosterOwner, rooster, { sireId: grandsire.id });
+    await setParents(roosterOwner, aunt, { sireId: grandsire.id });
+    await setParents(henOwner, cousin, { damId: aunt.id });
+    await confirmPendingRequests(roosterOwner);
+    await roosterOwner.delete('/me');
+    await runPurge(app, roosterOwner);
+
+    expect((await checkPairing(henOwner, cousin, hen)).body).toMatchObject({
+      inbreedingCoefficient: 0.03125,
+      commonAncestors: [{ node: { kind: 'unnamed' } }],
+    });
   });
 
   it('ignores pending links that form a cycle with confirmed ones', async () => {
