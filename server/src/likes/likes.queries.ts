@@ -6,7 +6,7 @@ import { PREVIEW_CHICKEN_COUNT } from './likes.schemas.js';
 
 // Only a like of an active chicken can complete a match.
 const LAST_LIKE_BY_USER = `(SELECT DISTINCT ON (swipes.user_id) swipes.user_id, swipes.chicken_id, swipes.created_at
-  FROM swipes JOIN chickens ON chickens.id = swipes.chicken_id
+  FROM swipes JOIN chickens ON chickens.id = swipes.chicken_id AND chickens.owner_id = :viewerId
   WHERE swipes.chicken_owner_id = :viewerId AND swipes.action = 'like' AND chickens.status = 'active'
   ORDER BY swipes.user_id DESC, swipes.created_at DESC)`;
 

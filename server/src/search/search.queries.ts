@@ -1,8 +1,30 @@
-import type { EntityManager, ObjectLiteral, SelectQueryBuilder } from 'typeorm';
-import { buildChickenVisibleCondition } from '../common/visibility.js';
-import type { MediaRow } from '../media/media.mappers.js';
-import { buildMediaJson } from '../media/media.queries.js';
+import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
+import { DEFAULT_PAGE_SIZE, paginateNewestFirst, type TimeCursor } from '../common/pagination.js';
 import type { SearchTerm } from './search-terms.service.js';
+
+const NEWEST_DOCUMENT_COUNT = 4000;
+
+interface DocumentTable {
+  name: string;
+  idColumn: string;
+  /** The id in the query that the documents join. */
+  joinedId: string;
+  codeColumns: (keyof SearchTerm['codes'])[];
+}
+
+export const CHICKEN_DOCUMENTS: DocumentTable = {
+  name: 'chicken_search_documents',
+  idColumn: 'chicken_id',
+  joinedId: 'chicken.id',
+  codeColumns: ['breed', 'province'],
+};
+
+export const USER_DOCUMENTS: DocumentTable = {
+  name: 'user_search_documents',
+  idColumn: 'user_id',
+  joinedId: 'owner.id',
+  codeColumns: ['province'],
+};
 
 /** Returns the tsquery for the lexemes that start with `word`. A prefix of a suffix is a substring. */
 function buildPrefixQuery(word: string): string {
@@ -10,10 +32,10 @@ function buildPrefixQuery(word: string): string {
 }
 
 /** Requires each term to match the `suffixes` or one of the `codeColumns` of the alias `document`. */
-export function applySearchTerms<Entity extends ObjectLiteral>(
+function applySearchTerms<Entity extends ObjectLiteral>(
   query: SelectQueryBuilder<Entity>,
   terms: SearchTerm[],
-  codeColumns: (keyof SearchTerm['codes'])[],
+  codeColumns: DocumentTable['codeColumns'],
 ): void {
   for (const [index, { word, codes }] of terms.entries()) {
     const conditions = [`document.suffixes @@ CAST(:prefix${index} AS tsquery)`];
@@ -26,27 +48,29 @@ export function applySearchTerms<Entity extends ObjectLiteral>(
   }
 }
 
-interface BreedSummaryRow {
-  breed: string;
-  chickenCount: number;
-  cover: MediaRow;
-}
+/** Returns the rows of `query` whose document matches every term, newest first, as `buildPage` expects them. */
+export async function findMatchingRows<Row>(
+  query: SelectQueryBuilder<ObjectLiteral>,
+  table: DocumentTable,
+  terms: SearchTerm[],
+  cursor: TimeCursor | undefined,
+): Promise<Row[]> {
+  const sortColumns: [string, string] = ['document.created_at', `document.${table.idColumn}`];
+  const joinCondition = `document.${table.idColumn} = ${table.joinedId}`;
+  applySearchTerms(query, terms, table.codeColumns);
+  paginateNewestFirst(query, sortColumns, cursor);
 
-/** The cover is that of the breed's newest visible chicken. A breed without one is omitted. */
-export function listBreedSummaryRows(manager: EntityManager, viewerId: string): Promise<BreedSummaryRow[]> {
-  return manager.query(
-    `SELECT total.breed, total.chicken_count AS "chickenCount", newest.cover
-     FROM (SELECT breed, sum(chicken_count)::int AS chicken_count FROM breed_counts GROUP BY breed) total
-     CROSS JOIN LATERAL (
-       SELECT ${buildMediaJson('cover')} AS cover
-       FROM chickens chicken
-       JOIN users owner ON owner.id = chicken.owner_id
-       JOIN media cover ON cover.chicken_id = chicken.id AND cover.position = 0
-       WHERE chicken.breed = total.breed AND chicken.flock_status = 'in_flock'
-         AND ${buildChickenVisibleCondition('chicken', 'owner', '$1')}
-       ORDER BY chicken.created_at DESC, chicken.id DESC LIMIT 1
-     ) newest
-     ORDER BY total.chicken_count DESC, total.breed`,
-    [viewerId],
-  );
+  // Common words fill the page from the newest documents. On the whole table the planner may estimate
+  // them as rare, and then reads and sorts every match.
+  const newestDocuments = paginateNewestFirst(
+    query.subQuery().select('*').from(table.name, 'document'),
+    sortColumns,
+    cursor,
+  ).limit(NEWEST_DOCUMENT_COUNT);
+  const rows = await query
+    .clone()
+    .innerJoin(newestDocuments.getQuery(), 'document', joinCondition)
+    .getRawMany<Row>();
+  if (rows.length > DEFAULT_PAGE_SIZE) return rows;
+  return query.innerJoin(table.name, 'document', joinCondition).getRawMany<Row>();
 }

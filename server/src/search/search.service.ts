@@ -3,18 +3,17 @@ import { EntityManager } from 'typeorm';
 import { type ChickenRow, toChickenDto } from '../chickens/chickens.mappers.js';
 import { getChickenPage, selectVisibleChickens } from '../chickens/chickens.queries.js';
 import type { ChickenDto } from '../chickens/chickens.schemas.js';
-import { buildPage, type Page, paginateNewestFirst } from '../common/pagination.js';
+import { buildPage, type Page } from '../common/pagination.js';
 import { applyDiscoverFilters } from '../discover/discover-filters.js';
 import { toMediaDto } from '../media/media.mappers.js';
 import { toUserDetailDto, type UserDetailRow } from '../user-pages/user-pages.mappers.js';
 import { selectVisibleUsers } from '../user-pages/user-pages.queries.js';
 import type { UserDetailDto } from '../user-pages/user-pages.schemas.js';
 import { applyAgeFilter } from './age-filter.js';
-import { ChickenSearchDocument } from './chicken-search-document.entity.js';
+import { listBreedSummaryRows } from './breed-summaries.queries.js';
 import { SearchTermsService } from './search-terms.service.js';
-import { applySearchTerms, listBreedSummaryRows } from './search.queries.js';
+import { CHICKEN_DOCUMENTS, findMatchingRows, USER_DOCUMENTS } from './search.queries.js';
 import type { BreedSummaryDto, ChickenSearchQuery, UserSearchQuery } from './search.schemas.js';
-import { UserSearchDocument } from './user-search-document.entity.js';
 
 @Injectable()
 export class SearchService {
@@ -30,23 +29,15 @@ export class SearchService {
     applyAgeFilter(query, request);
     if (terms.length === 0) return getChickenPage(query, request.cursor);
 
-    query.innerJoin(ChickenSearchDocument, 'document', 'document.chickenId = chicken.id');
-    applySearchTerms(query, terms, ['breed', 'province']);
-    // Sorting by the document's columns lets PostgreSQL reject a row before it joins the chicken.
-    paginateNewestFirst(query, ['document.createdAt', 'document.chickenId'], request.cursor);
-    return buildPage(await query.getRawMany<ChickenRow>(), toChickenDto, (row) => [row.createdAt, row.id]);
+    const rows = await findMatchingRows<ChickenRow>(query, CHICKEN_DOCUMENTS, terms, request.cursor);
+    return buildPage(rows, toChickenDto, (row) => [row.createdAt, row.id]);
   }
 
   async searchUsers(viewerId: string, request: UserSearchQuery): Promise<Page<UserDetailDto>> {
     const terms = await this.searchTerms.parseQuery(request.query);
     const query = selectVisibleUsers(this.manager, viewerId);
-    query.innerJoin(UserSearchDocument, 'document', 'document.userId = owner.id');
-    applySearchTerms(query, terms, ['province']);
-    paginateNewestFirst(query, ['document.createdAt', 'document.userId'], request.cursor);
-    return buildPage(await query.getRawMany<UserDetailRow>(), toUserDetailDto, (row) => [
-      row.createdAt,
-      row.id,
-    ]);
+    const rows = await findMatchingRows<UserDetailRow>(query, USER_DOCUMENTS, terms, request.cursor);
+    return buildPage(rows, toUserDetailDto, (row) => [row.createdAt, row.id]);
   }
 
   /** The catalog bounds the list, so it always has one page. */

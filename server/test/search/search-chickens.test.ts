@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { setSystemTime } from '../support/clock.js';
 import { createUser, insertChicken, insertSwipe } from '../support/factories.js';
 import { getItemIds } from '../support/http-client.js';
@@ -45,6 +45,19 @@ describe('words', () => {
     const chicken = await insertChicken(app, owner, { breed: 'other', breedOther: 'Sussex' });
 
     expect(await searchIds({ query: 'suss' })).toEqual([chicken.id]);
+  });
+
+  it('finds a chicken that is older than the newest 4,000', async () => {
+    const chicken = await insertChicken(app, owner, { name: 'มะลิ', createdAt: new Date('2026-01-01') });
+    await app.manager.query(
+      `INSERT INTO chickens (owner_id, client_id, name, breed, sex, color, hatch_date, weight_kg, province)
+       SELECT $2, gen_random_uuid(), 'นิล', breed, sex, color, hatch_date, weight_kg, province
+       FROM chickens, generate_series(1, 4000) WHERE id = $1`,
+      [chicken.id, viewer.id],
+    );
+    onTestFinished(() => app.manager.query('TRUNCATE chickens CASCADE'));
+
+    expect(await searchIds({ query: 'มะลิ' })).toEqual([chicken.id]);
   });
 
   it('requires every word to match', async () => {

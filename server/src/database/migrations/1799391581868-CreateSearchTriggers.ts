@@ -9,7 +9,11 @@ const BUILD_SUFFIXES = `
     suffixes text[] := '{}';
   BEGIN
     FOR start_index IN 1..length(normalized) LOOP
-      suffixes[start_index] := substr(normalized, start_index);
+      suffixes := suffixes || substr(normalized, start_index);
+    END LOOP;
+    -- Prefixes add no match. They put common first words, such as ฟาร์ม, into the planner's statistics.
+    FOR prefix_length IN 3..least(length(normalized), 8) LOOP
+      suffixes := suffixes || left(normalized, prefix_length);
     END LOOP;
     RETURN array_to_tsvector(suffixes);
   END $$`;
@@ -110,6 +114,9 @@ export class CreateSearchTriggers1799391581868 implements MigrationInterface {
       // The planner tells common words from rare ones by these statistics.
       await queryRunner.query(`ALTER TABLE ${table} ALTER suffixes SET STATISTICS 500`);
     }
+    await queryRunner.query(`
+      CREATE INDEX chickens_search_age_index ON chickens (hatch_date)
+      WHERE status = 'active' AND flock_status = 'in_flock'`);
     for (const sql of [
       BUILD_SUFFIXES,
       REFRESH_DOCUMENTS,
@@ -128,7 +135,8 @@ export class CreateSearchTriggers1799391581868 implements MigrationInterface {
       DROP FUNCTION update_breed_counts, index_updated_user, index_inserted_users, index_updated_chicken,
         index_inserted_chickens, refresh_user_search_documents, refresh_chicken_search_documents,
         build_search_suffixes CASCADE;
-      DROP INDEX chicken_search_documents_suffixes_index, user_search_documents_suffixes_index;
+      DROP INDEX chicken_search_documents_suffixes_index, user_search_documents_suffixes_index,
+        chickens_search_age_index;
       TRUNCATE chicken_search_documents, user_search_documents, breed_counts`);
   }
 }
