@@ -1,0 +1,70 @@
+import type { ExpoConfig } from 'expo/config';
+import englishTexts from './assets/locales/en.json';
+import { version } from './package.json';
+
+const APP_ID = 'app.kaingam';
+const BRAND_COLOR = '#FF6B4A';
+const permissionTexts = englishTexts.ios;
+
+const config: ExpoConfig = {
+  name: 'KaiNgam',
+  slug: 'kaingam',
+  scheme: 'kaingam',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/icon.png',
+  locales: { en: './assets/locales/en.json', th: './assets/locales/th.json' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    // A restored backup would hold the outbox and the cache without the keystore's tokens.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-icon.png',
+      monochromeImage: './assets/icons/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  extra: { hasAndroidMapsKey: Boolean(process.env.ANDROID_GOOGLE_MAPS_API_KEY) },
+  plugins: [
+    'expo-router',
+    ['expo-localization', { supportedLocales: ['th', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-image-picker', { photosPermission: permissionTexts.NSPhotoLibraryUsageDescription }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        microphonePermission: permissionTexts.NSMicrophoneUsageDescription,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: permissionTexts.NSCalendarsUsageDescription,
+        // The app reads no reminders, but expo-calendar aborts at start on iOS when this text is missing.
+        remindersPermission: permissionTexts.NSRemindersUsageDescription,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/icons/notification-icon.png', color: BRAND_COLOR }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_GOOGLE_MAPS_API_KEY }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icons/splash-icon.png',
+        imageWidth: 128,
+        backgroundColor: '#FAFAFA',
+        dark: { image: './assets/icons/splash-icon.png', backgroundColor: '#141110' },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,28 @@
+import { TextInput } from 'react-native';
+import type { Device } from '@/device/device';
+import type { KeyValueStorage } from '@/device/storage';
+import { browserFiles } from './browser-files';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+
+const browserStorage: KeyValueStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};
+
+export const browserDevice: Device = {
+  apiUrl: `http://${location.hostname}:${document.getElementById('root')?.dataset.apiPort}`,
+  secureStorage: browserStorage,
+  cacheStorage: browserStorage,
+  files: browserFiles,
+  DateTimePicker: BrowserDateTimePicker,
+  SheetTextInput: TextInput,
+  interceptBackButton(handler) {
+    const handleKeyUp = (event: KeyboardEvent): void => {
+      if (event.key === 'Escape') handler();
+    };
+    window.addEventListener('keyup', handleKeyUp);
+    return () => window.removeEventListener('keyup', handleKeyUp);
+  },
+  openSystemSettings: async () => console.info('A phone opens the system settings here.'),
+};

@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { startApp } from '@/start-app';
+import { browserDevice } from './browser-device';
+
+startApp(browserDevice);

@@ -1,0 +1,37 @@
+import { getLatestCode } from '../support/api';
+import { getButton, getField, getOption } from '../support/locators';
+import { defineScreenshots } from '../support/screenshots';
+
+defineScreenshots('sign-in and onboarding', async ({ t, language, openApp, captureScreen }) => {
+  const phoneNumber = language === 'th' ? '089 765 4321' : '089 765 4322';
+  const page = await openApp(null);
+  await getField(page, t('auth.methods.phone')).waitFor();
+  await captureScreen(page, 'sign-in');
+
+  await getField(page, t('auth.methods.phone')).fill('02 123 4567');
+  await getButton(page, t('auth.sendCode')).click();
+  await captureScreen(page, 'sign-in-error');
+
+  await getField(page, t('auth.methods.phone')).fill(phoneNumber);
+  await getButton(page, t('auth.sendCode')).click();
+  await getField(page, t('auth.codeLabel')).fill('000000');
+  await captureScreen(page, 'verify-error');
+
+  await getField(page, t('auth.codeLabel')).fill(await getLatestCode(phoneNumber));
+  await getButton(page, t('profile.start')).click();
+  await captureScreen(page, 'onboarding-errors');
+
+  await page.getByRole('button', { name: t('catalog.province') }).click();
+  await captureScreen(page, 'province-picker');
+
+  await page.getByRole('searchbox').fill('Chiang Mai');
+  await getOption(page, /เชียงใหม่|Chiang Mai/).click();
+  await getField(page, t('profile.displayName')).fill('ปี่ ญู น้ำ ล้านนาไก่แจ้ฟาร์ม');
+  await captureScreen(page, 'onboarding');
+});
+
+defineScreenshots('not found', async ({ t, openApp, captureScreen }) => {
+  const page = await openApp(null, '/no/such/page');
+  await getButton(page, t('common.goHome')).waitFor();
+  await captureScreen(page, 'not-found');
+});

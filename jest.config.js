@@ -1,0 +1,16 @@
+// Neither UTC nor Bangkok, so that code which depends on the phone's time zone fails.
+process.env.TZ = 'America/Chicago';
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };

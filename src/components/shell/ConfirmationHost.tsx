@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/core/Button';
+import { Dialog } from '@/components/core/Dialog';
+import { Text } from '@/components/core/Text';
+import { answerConfirmation, useConfirmationStore } from '@/stores/confirmation-store';
+
+/** Renders the dialog of `requestConfirmation`. */
+export function ConfirmationHost(): ReactNode {
+  const { t } = useTranslation();
+  const pending = useConfirmationStore((state) => state.pending);
+  const [isConfirmed, setIsConfirmed] = useState<boolean>();
+  if (!pending) return null;
+
+  function submitAnswer(): void {
+    answerConfirmation(isConfirmed === true);
+    setIsConfirmed(undefined);
+  }
+
+  return (
+    <Dialog
+      isOpen={isConfirmed === undefined}
+      title={pending.title}
+      onClose={() => setIsConfirmed(false)}
+      onHidden={submitAnswer}
+    >
+      <Text color="muted" className="pb-2 text-center">
+        {pending.message}
+      </Text>
+      <Button
+        label={pending.confirmLabel}
+        variant={pending.isDestructive ? 'danger' : 'primary'}
+        onPress={() => setIsConfirmed(true)}
+      />
+      <Button
+        label={pending.cancelLabel ?? t('common.cancel')}
+        variant="neutral"
+        onPress={() => setIsConfirmed(false)}
+      />
+    </Dialog>
+  );
+}

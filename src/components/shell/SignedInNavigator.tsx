@@ -1,0 +1,25 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useUserId } from '@/hooks/account/useAccount';
+import { SessionServicesContext } from '@/hooks/session/session-services';
+import { useStartSessionServices } from '@/hooks/session/useStartSessionServices';
+import { SessionEffects } from './SessionEffects';
+
+function SessionStack({ userId }: { userId: string }): ReactNode {
+  const services = useStartSessionServices(userId);
+  return (
+    <SessionServicesContext value={services}>
+      {/* A sheet renders at its nearest provider, and the sheets of these screens need the services. */}
+      <BottomSheetModalProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </BottomSheetModalProvider>
+      <SessionEffects />
+    </SessionServicesContext>
+  );
+}
+
+export function SignedInNavigator(): ReactNode {
+  const userId = useUserId();
+  return userId && <SessionStack key={userId} userId={userId} />;
+}

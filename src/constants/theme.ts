@@ -1,0 +1,69 @@
+export const LIGHT_COLORS = {
+  background: '#FAFAFA',
+  surface: '#FFFFFF',
+  field: '#F3F4F6',
+  border: '#E5E7EB',
+  text: '#111111',
+  muted: '#5F6672',
+  primary: '#CE3818',
+  onPrimary: '#FFFFFF',
+  tint: '#FFF1EF',
+  success: '#15733A',
+  successTint: '#DCFCE7',
+  warning: '#92500A',
+  warningTint: '#FEF3C7',
+  danger: '#C81E1E',
+  favorite: '#D97706',
+  rooster: '#0369A1',
+  roosterTint: '#E0F2FE',
+  hen: '#BE123C',
+  henTint: '#FFE4E6',
+  /** Text and icons on a photo or on the brand gradient. */
+  onPhoto: '#FFFFFF',
+  /** The dark panel behind text on a photo. */
+  photoPanel: '#1A1412',
+};
+
+export type ThemeColors = typeof LIGHT_COLORS;
+export type ColorName = keyof ThemeColors;
+
+export const DARK_COLORS: ThemeColors = {
+  background: '#141110',
+  surface: '#211C1B',
+  field: '#2D2725',
+  border: '#3A3331',
+  text: '#F7F3F1',
+  muted: '#B0A6A2',
+  primary: '#FF8A6E',
+  onPrimary: '#2A0D05',
+  tint: '#3A211B',
+  success: '#6EE7A0',
+  successTint: '#143122',
+  warning: '#FBC55B',
+  warningTint: '#382A0E',
+  danger: '#FF8585',
+  favorite: '#F59E0B',
+  rooster: '#7DD3FC',
+  roosterTint: '#12303F',
+  hen: '#FDA4AF',
+  henTint: '#421B24',
+  onPhoto: LIGHT_COLORS.onPhoto,
+  photoPanel: LIGHT_COLORS.photoPanel,
+};
+
+/** White text has a contrast of 4.5 or more only up to the middle stop. */
+export const BRAND_GRADIENT = ['#C22F10', '#D63C1A', '#FF6B4A'] as const;
+
+export const FONTS = {
+  heading: 'Mitr_500Medium',
+  body: 'NotoSansThaiLooped_400Regular',
+  strong: 'NotoSansThaiLooped_600SemiBold',
+};
+
+export const SHADOWS = {
+  card: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.07)' },
+  floating: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.16)' },
+};
+
+/** The largest system font scale that text follows. */
+export const MAX_FONT_SCALE = 1.6;

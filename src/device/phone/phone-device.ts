@@ -1,0 +1,26 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { BackHandler, Linking } from 'react-native';
+import type { Device } from '../device';
+import { getApiUrl } from './api-url';
+import { PhoneDateTimePicker } from './PhoneDateTimePicker';
+import { phoneFiles } from './phone-files';
+import { fileStorage, keychainStorage } from './phone-storage';
+
+function interceptBackButton(handler: () => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    handler();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+export const phoneDevice: Device = {
+  apiUrl: getApiUrl(),
+  secureStorage: keychainStorage,
+  cacheStorage: fileStorage,
+  files: phoneFiles,
+  DateTimePicker: PhoneDateTimePicker,
+  SheetTextInput: BottomSheetTextInput,
+  interceptBackButton,
+  openSystemSettings: () => Linking.openSettings(),
+};

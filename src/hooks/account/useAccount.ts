@@ -1,0 +1,32 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getAccount, saveProfile } from '@/services/account-service';
+import { useSessionStore } from '@/stores/session-store';
+import type { Account, Profile, SaveProfileRequest } from '@/types/api';
+import { invalidateQueries, queryClient } from '../query/query-client';
+import { queryKeys } from '../query/query-keys';
+import { PERSIST_ALL } from '../query/query-persistence';
+
+/** The signed-in user's id; `undefined` when signed out. */
+export function useUserId(): string | undefined {
+  return useSessionStore((state) => state.session?.userId);
+}
+
+export function useAccount(): UseQueryResult<Account> {
+  const isSignedIn = useUserId() !== undefined;
+  return useQuery({ queryKey: queryKeys.account, queryFn: getAccount, enabled: isSignedIn, ...PERSIST_ALL });
+}
+
+export function cacheProfile(profile: Profile): void {
+  queryClient.setQueryData<Account>(queryKeys.account, (account) => account && { ...account, profile });
+}
+
+export function useSaveProfile(): UseMutationResult<Profile, Error, SaveProfileRequest> {
+  return useMutation({
+    mutationFn: saveProfile,
+    meta: { isErrorShownByCaller: true },
+    onSuccess: (profile) => {
+      cacheProfile(profile);
+      invalidateQueries(queryKeys.myChickens, queryKeys.chicken, queryKeys.users);
+    },
+  });
+}

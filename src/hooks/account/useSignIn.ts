@@ -1,0 +1,26 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { getLanguage } from '@/i18n/i18n';
+import { requestCode, verifyCode } from '@/services/auth-service';
+import { useLastUserStore } from '@/stores/last-user-store';
+import { startSession } from '@/stores/session-store';
+import type { Tokens, VerifyCodeRequest } from '@/types/api';
+import { clearAccountState } from './account-data';
+
+export function useRequestCode(): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: (identifier) => requestCode({ identifier, language: getLanguage() }),
+    meta: { isErrorShownByCaller: true },
+  });
+}
+
+export function useSignIn(): UseMutationResult<Tokens, Error, VerifyCodeRequest> {
+  return useMutation({
+    mutationFn: verifyCode,
+    meta: { isErrorShownByCaller: true },
+    onSuccess: (tokens) => {
+      if (useLastUserStore.getState().userId !== tokens.userId) clearAccountState();
+      useLastUserStore.setState({ userId: tokens.userId });
+      startSession(tokens);
+    },
+  });
+}

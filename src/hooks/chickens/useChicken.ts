@@ -1,0 +1,8 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getChicken } from '@/services/chickens-service';
+import type { Chicken } from '@/types/api';
+import { queryKeys } from '../query/query-keys';
+
+export function useChicken(chickenId: string): UseQueryResult<Chicken> {
+  return useQuery({ queryKey: [...queryKeys.chicken, chickenId], queryFn: () => getChicken(chickenId) });
+}

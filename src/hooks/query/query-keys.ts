@@ -1,0 +1,20 @@
+/** The root of each query key. A query appends its parameters; invalidating a root refreshes all of its queries. */
+export const queryKeys = {
+  account: ['account'],
+  appConfig: ['appConfig'],
+  blocks: ['blocks'],
+  chicken: ['chicken'],
+  clutches: ['clutches'],
+  discover: ['discover'],
+  favorites: ['favorites'],
+  healthRecords: ['healthRecords'],
+  likes: ['likes'],
+  matches: ['matches'],
+  messages: ['messages'],
+  myChickens: ['myChickens'],
+  pedigrees: ['pedigrees'],
+  reminders: ['reminders'],
+  search: ['search'],
+  users: ['users'],
+  viewings: ['viewings'],
+} as const;

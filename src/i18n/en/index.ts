@@ -1,0 +1,6 @@
+export { auth } from './auth';
+export { catalog } from './catalog';
+export { common } from './common';
+export { errors } from './errors';
+export { favorites } from './favorites';
+export { profile } from './profile';

@@ -1,0 +1,30 @@
+import type { ApiError } from '@/services/api-error';
+import type { Match, Message, SwipeAction } from '@/types/api';
+
+export type OutboxOperation =
+  | { kind: 'swipe'; chickenId: string; action: SwipeAction }
+  | { kind: 'undoPass'; chickenId: string }
+  | { kind: 'text'; matchId: string; body: string }
+  /** `fileName` is a result of `FileAdapter.storeFile`. */
+  | { kind: 'image'; matchId: string; fileName: string; width: number; height: number };
+
+export type OutboxEntry = OutboxOperation & {
+  /** Sent with every attempt, so that the server applies the operation once. */
+  clientId: string;
+  /** When the user queued or last retried it, in epoch milliseconds. */
+  queuedAt: number;
+  /** Set when the operation failed for good. The entry then waits for the user and blocks no other. */
+  rejectionCode?: ApiError['code'];
+};
+
+export type MessageEntry = Extract<OutboxEntry, { kind: 'text' | 'image' }>;
+
+export function isMessageEntry(entry: OutboxEntry): entry is MessageEntry {
+  return entry.kind === 'text' || entry.kind === 'image';
+}
+
+/** What the server returned for an entry: the stored message, or the match that a like completed. */
+export interface SendResult {
+  message?: Message;
+  match?: Match;
+}

@@ -1,0 +1,6 @@
+import type { MatchSummary } from '@/types/api';
+import { httpClient } from './http-client';
+
+export function getMatchSummary(): Promise<MatchSummary> {
+  return httpClient.get('/matches/summary');
+}

@@ -1,0 +1,26 @@
+import { useLanguageStore } from './language-store';
+import { useLastUserStore } from './last-user-store';
+import { useSessionStore } from './session-store';
+
+/** The stores whose content belongs to the signed-in account. */
+// prettier-ignore
+const ACCOUNT_STORES = [
+  useLastUserStore,
+];
+
+export async function restoreStores(): Promise<void> {
+  await Promise.all(
+    [useSessionStore, useLanguageStore, ...ACCOUNT_STORES].map((store) => store.persist.rehydrate()),
+  );
+}
+
+function resetStore(store: {
+  getInitialState(): object;
+  setState(state: object, replace: true): unknown;
+}): void {
+  store.setState(store.getInitialState(), true);
+}
+
+export function resetAccountStores(): void {
+  ACCOUNT_STORES.forEach(resetStore);
+}

@@ -1,0 +1,5 @@
+export const VideoView = 'VideoView';
+
+const player = { play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove: jest.fn() }) };
+
+export const useVideoPlayer = () => player;

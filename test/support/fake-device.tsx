@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { TextInput } from 'react-native';
+import type { Device } from '@/device/device';
+import { buildMedia } from './fixtures';
+
+function createMemoryStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+/** A test selects a value with `fireEvent.changeText` on the input labelled "date picker" or "time picker". */
+function FakeDateTimePicker({ mode, value, onConfirm }) {
+  return <TextInput aria-label={`${mode} picker`} value={value} onChangeText={onConfirm} />;
+}
+
+export function createFakeDevice(apiUrl): Device {
+  return {
+    apiUrl,
+    secureStorage: createMemoryStorage(),
+    cacheStorage: createMemoryStorage(),
+    files: {
+      uploadFile: jest.fn(async () => ({ status: 200, body: JSON.stringify(buildMedia()) })),
+      storeFile: jest.fn(async () => `${randomUUID()}.jpg`),
+      getStoredFileUri: (fileName) => `file:///stored/${fileName}`,
+      deleteStoredFile: jest.fn(async () => {}),
+      deleteAllStoredFiles: jest.fn(async () => {}),
+    },
+    DateTimePicker: FakeDateTimePicker,
+    SheetTextInput: TextInput,
+    interceptBackButton: jest.fn(() => () => {}),
+    openSystemSettings: jest.fn(async () => {}),
+  };
+}
