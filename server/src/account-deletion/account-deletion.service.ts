@@ -24,37 +24,41 @@ export class AccountDeletionService {
 
   /** Signs the user out and hides the user's content. `AccountPurgeService` removes the data later. */
   async deleteAccount(userId: string): Promise<void> {
-    const { matches, cancelledViewings } = await this.manager.transaction(async (manager) => {
-      await lockDeletions(manager);
-      await this.closeAccount(manager, userId);
-      await deleteSwipes(manager, userId);
-      const matches = await this.lockMatches(manager, userId);
-      const matchIds = matches.map((match) => match.id);
-      return { matches, cancelledViewings: await cancelFutureViewings(manager, matchIds) };
-    });
+    const { matches, cancelledViewings } = await this.manager.transaction((manager) =>
+      this.closeAccount(manager, userId),
+    );
 
     this.realtime.disconnectUser(userId);
+    for (const viewing of cancelledViewings) {
+      // The deleted user's own proposals disappear with that user's messages.
+      if (viewing.proposerId !== userId)
+        this.realtime.emitToUser(viewing.proposerId, 'viewing:update', viewing);
+    }
     for (const match of matches) {
-      const otherUserId = getOtherUserId(match, userId);
-      // The deleted user's proposals disappear with that user's messages.
-      for (const viewing of cancelledViewings.filter(({ proposerId }) => proposerId === otherUserId)) {
-        this.realtime.emitToUser(otherUserId, 'viewing:update', viewing);
-      }
-      await this.matchEvents.emitMatchUpdateToMember(match.id, otherUserId);
+      await this.matchEvents.emitMatchUpdateToMember(match.id, getOtherUserId(match, userId));
     }
   }
 
-  private async closeAccount(manager: EntityManager, accountId: string): Promise<void> {
-    const account = await lockAccount(manager, accountId);
+  private async closeAccount(
+    manager: EntityManager,
+    userId: string,
+  ): Promise<{ matches: Match[]; cancelledViewings: ViewingDto[] }> {
+    await lockDeletions(manager);
+    const account = await lockAccount(manager, userId);
     // Without the lock, a concurrent suspension would be overwritten.
-    const user = await manager.findOne(User, {
-      where: { id: accountId },
-      lock: { mode: 'for_no_key_update' },
-    });
+    const user = await manager.findOne(User, { where: { id: userId }, lock: { mode: 'for_no_key_update' } });
+
+    await manager.update(User, userId, { status: 'deletion_requested' });
+    await deleteSwipes(manager, userId);
+    const matches = await this.lockMatches(manager, userId);
+    const matchIds = matches.map((match) => match.id);
+    const cancelledViewings = await cancelFutureViewings(manager, matchIds);
+
+    await manager.delete(Session, { accountId: userId });
+    await manager.insert(AccountDeletion, { accountId: userId });
+    // Last, to avoid deadlocks: changing a unique column blocks the foreign key checks of concurrent writes.
     await this.retainedIdentifiers.releaseIdentifiers(manager, account, user?.status === 'hidden');
-    await manager.update(User, accountId, { status: 'deletion_requested' });
-    await manager.delete(Session, { accountId });
-    await manager.insert(AccountDeletion, { accountId });
+    return { matches, cancelledViewings };
   }
 
   /** A concurrent viewing proposal holds the same lock, so it is either cancelled or rejected. */

@@ -30,8 +30,10 @@ function buildRequestArbitrary(request, fields) {
       [field.location]: { ...request[field.location], [field.name]: value },
     })),
   );
-  if (request.body) mutations.push(anyValue.map((body) => ({ ...request, body })));
-  return fc.oneof(...mutations);
+  return fc.oneof(
+    { weight: 9, arbitrary: fc.oneof(...mutations) },
+    { weight: request.body ? 1 : 0, arbitrary: anyValue.map((body) => ({ ...request, body })) },
+  );
 }
 
 const operations = Object.keys(VALID_REQUESTS)

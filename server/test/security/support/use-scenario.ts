@@ -26,6 +26,15 @@ async function createRequestResources(app, { user, hen }) {
   };
 }
 
+/** The snapshot holds no files, so those of finished uploads must outlive the deletion of their rows. */
+function retainUploadedFiles(app, { pendingUpload }) {
+  const storage = app.nest.get(MediaStorage);
+  const removeFiles = storage.removeFiles.bind(storage);
+  vi.spyOn(storage, 'removeFiles').mockImplementation(async (mediaId) => {
+    if (mediaId === pendingUpload.id) await removeFiles(mediaId);
+  });
+}
+
 /** Gives the file an application without rate limits, and one scenario that is restored before each test. */
 export function useScenario(optionOverrides = {}) {
   const app = useTestApp(({ rateLimits }) => ({
@@ -36,10 +45,9 @@ export function useScenario(optionOverrides = {}) {
 
   beforeEach(async () => {
     if (scenario.restore) return void (await scenario.restore());
-    // The snapshot holds no files, so they must outlive their rows.
-    vi.spyOn(app.nest.get(MediaStorage), 'removeFiles').mockResolvedValue();
     Object.assign(scenario, await createScenario(app));
     Object.assign(scenario, await createRequestResources(app, scenario));
+    retainUploadedFiles(app, scenario);
     scenario.restore = await createSnapshot(app);
   });
 
