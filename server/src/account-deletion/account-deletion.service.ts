@@ -9,6 +9,7 @@ import { Match } from '../matches/match.entity.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { User } from '../users/user.entity.js';
 import { cancelFutureViewings } from '../viewings/cancel-future-viewings.js';
+import type { ViewingDto } from '../viewings/viewings.schemas.js';
 import { AccountDeletion } from './account-deletion.entity.js';
 import { deleteSwipes } from './delete-swipes.js';
 import { lockDeletions } from './lock-deletions.js';
