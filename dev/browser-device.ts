@@ -17,6 +17,7 @@ export const browserDevice: Device = {
   files: browserFiles,
   DateTimePicker: BrowserDateTimePicker,
   SheetTextInput: TextInput,
+  shareText: async (message) => void prompt('A phone opens the share sheet with this text:', message),
   interceptBackButton(handler) {
     const handleKeyUp = (event: KeyboardEvent): void => {
       if (event.key === 'Escape') handler();

@@ -15,6 +15,8 @@ export interface Device {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
+  /** Opens the system's share sheet. */
+  shareText(message: string): Promise<void>;
   /** Handles Android's back button until the returned function is called. */
   interceptBackButton(handler: () => void): () => void;
   openSystemSettings(): Promise<void>;

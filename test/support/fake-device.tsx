@@ -31,6 +31,7 @@ export function createFakeDevice(apiUrl): Device {
     },
     DateTimePicker: FakeDateTimePicker,
     SheetTextInput: TextInput,
+    shareText: jest.fn(async () => {}),
     interceptBackButton: jest.fn(() => () => {}),
     openSystemSettings: jest.fn(async () => {}),
   };

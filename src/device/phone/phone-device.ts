@@ -5,6 +5,7 @@ import { getApiUrl } from './api-url';
 import { PhoneDateTimePicker } from './PhoneDateTimePicker';
 import { phoneFiles } from './phone-files';
 import { fileStorage, keychainStorage } from './phone-storage';
+import { shareText } from './share-text';
 
 function interceptBackButton(handler: () => void): () => void {
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -21,6 +22,7 @@ export const phoneDevice: Device = {
   files: phoneFiles,
   DateTimePicker: PhoneDateTimePicker,
   SheetTextInput: BottomSheetTextInput,
+  shareText,
   interceptBackButton,
   openSystemSettings: () => Linking.openSettings(),
 };

@@ -15,6 +15,7 @@ export const queryKeys = {
   pedigrees: ['pedigrees'],
   reminders: ['reminders'],
   search: ['search'],
+  shareLinks: ['shareLinks'],
   users: ['users'],
   viewings: ['viewings'],
 } as const;
