@@ -32,9 +32,12 @@ export type SequenceCursor = [order: 'ASC' | 'DESC', sequence: number];
 
 export const messagesQuerySchema = z.object({
   cursor: createCursorSchema<SequenceCursor>(z.tuple([z.enum(['ASC', 'DESC']), sequenceSchema])).describe(
-    'Continues a list in its order, and overrides afterSequence',
+    'Continues a list in its order, and overrides afterSequence and beforeSequence',
   ),
   afterSequence: sequenceSchema.optional().describe('Selects the later messages, oldest first'),
+  beforeSequence: sequenceSchema
+    .optional()
+    .describe('Selects the earlier messages, newest first. Ignored with afterSequence'),
 });
 export type MessagesQuery = z.infer<typeof messagesQuerySchema>;
 

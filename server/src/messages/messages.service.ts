@@ -24,10 +24,12 @@ export class MessagesService {
   async getMessagePage(
     userId: string,
     matchId: string,
-    { cursor, afterSequence }: MessagesQuery,
+    { cursor, afterSequence, beforeSequence }: MessagesQuery,
   ): Promise<Page<MessageDto>> {
     await getMemberMatch(this.manager, matchId, userId);
-    const [order, startSequence] = cursor ?? [afterSequence === undefined ? 'DESC' : 'ASC', afterSequence];
+    const [order, startSequence] = 
+      cursor ??
+      (afterSequence === undefined ? (['DESC', beforeSequence] as const) : (['ASC', afterSequence] as const));
 
     const query = selectMessages(this.manager).andWhere({ matchId });
     if (startSequence !== undefined) {

@@ -36,6 +36,12 @@ it('pages oldest first from afterSequence', async () => {
   expect(getSequences(secondPage)).toEqual(range(51, 61));
 });
 
+it('returns the messages below beforeSequence, newest first', async () => {
+  const page = await user.get(path, { beforeSequence: 4 });
+
+  expect(getSequences(page)).toEqual([3, 2, 1]);
+});
+
 it('returns no cursor when exactly 50 messages follow afterSequence', async () => {
   const page = await user.get(path, { afterSequence: 10 });
 
