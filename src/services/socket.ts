@@ -14,7 +14,7 @@ import { ApiError } from './api-error';
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 const REFUSED_RECONNECT_DELAY_MS = 2000;
 
-export type SocketEvents = ServerEvents & { connect: undefined };
+export type SocketEvents = ServerEvents & { connect: undefined; disconnect: unknown };
 
 /** The signed-in user's Socket.IO connection. Between `open` and `close` it keeps reconnecting. */
 export class RealtimeConnection {
@@ -51,6 +51,10 @@ export class RealtimeConnection {
     this.isOpen = false;
     clearTimeout(this.reconnectTimer);
     this.socket.disconnect();
+  }
+
+  isConnected(): boolean {
+    return this.socket.connected;
   }
 
   /** Returns the function that removes `listener`. */

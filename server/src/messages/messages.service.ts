@@ -27,7 +27,7 @@ export class MessagesService {
     { cursor, afterSequence, beforeSequence }: MessagesQuery,
   ): Promise<Page<MessageDto>> {
     await getMemberMatch(this.manager, matchId, userId);
-    const [order, startSequence] = 
+    const [order, startSequence] =
       cursor ??
       (afterSequence === undefined ? (['DESC', beforeSequence] as const) : (['ASC', afterSequence] as const));
 
