@@ -1,8 +1,11 @@
 export { auth } from './auth';
+export { breeding } from './breeding';
 export { catalog } from './catalog';
 export { common } from './common';
 export { errors } from './errors';
 export { favorites } from './favorites';
+export { health } from './health';
 export { likes } from './likes';
+export { pedigree } from './pedigree';
 export { profile } from './profile';
 export { share } from './share';

@@ -1,0 +1,16 @@
+export const breeding = {
+  shortcuts: { clutches: 'Clutches', health: 'Log health', parentRequests: 'Requests' },
+  pendingCount: '{{count}} waiting',
+  pairingCheck: 'Pairing check',
+  showMore: 'Show more',
+  band: 'Band {{bandNumber}}',
+  bandNumber: 'Band number',
+  note: 'Note',
+  selectDate: 'Select a date',
+  clearField: 'Clear {{label}}',
+  searchPlaceholder: 'Name or band number',
+  offlineForm: 'Go online to save',
+  deleted: 'Deleted',
+  addChicken: 'Add a chicken',
+  countRange: 'Enter a whole number from {{min}} to {{max}}',
+};

@@ -1,0 +1,16 @@
+export const breeding = {
+  shortcuts: { clutches: 'ชุดไข่', health: 'บันทึกสุขภาพ', parentRequests: 'คำขอยืนยัน' },
+  pendingCount: 'รอยืนยัน {{count}} รายการ',
+  pairingCheck: 'ตรวจเลือดชิด',
+  showMore: 'ดูเพิ่มเติม',
+  band: 'เบอร์ {{bandNumber}}',
+  bandNumber: 'เบอร์ห่วงขา',
+  note: 'หมายเหตุ',
+  selectDate: 'เลือกวันที่',
+  clearField: 'ล้าง{{label}}',
+  searchPlaceholder: 'ชื่อหรือเบอร์ห่วงขา',
+  offlineForm: 'ต้องเชื่อมต่ออินเทอร์เน็ตก่อนจึงจะบันทึกได้',
+  deleted: 'ลบแล้ว',
+  addChicken: 'เพิ่มไก่',
+  countRange: 'กรุณากรอกจำนวนเต็ม {{min}}–{{max}}',
+};
