@@ -1,11 +1,15 @@
+import { useDiscoverFiltersStore } from './discover-filters-store';
 import { useLanguageStore } from './language-store';
 import { useLastUserStore } from './last-user-store';
 import { useSessionStore } from './session-store';
+import { useSwipeStore } from './swipe-store';
 
 /** The stores whose content belongs to the signed-in account. */
 // prettier-ignore
 const ACCOUNT_STORES = [
+  useDiscoverFiltersStore,
   useLastUserStore,
+  useSwipeStore,
 ];
 
 export async function restoreStores(): Promise<void> {

@@ -1,0 +1,11 @@
+export const mediaViewer = {
+  photo: 'รูป',
+  video: 'วิดีโอ',
+  previous: 'รูปก่อนหน้า',
+  next: 'รูปถัดไป',
+  zoomIn: 'ขยายรูป',
+  zoomOut: 'ย่อรูป',
+  openPhoto: 'ดูรูปเต็มจอ',
+  playVideo: 'เล่นวิดีโอ',
+  videoFailed: 'เล่นวิดีโอนี้ไม่สำเร็จ',
+};
