@@ -4,7 +4,10 @@ import { countElapsed } from './dates';
 const MONTHS_PER_YEAR = 12;
 
 export function formatAge(hatchDate: string): string {
-  const totalMonths = countElapsed('month', hatchDate);
+  return formatAgeMonths(countElapsed('month', hatchDate));
+}
+
+export function formatAgeMonths(totalMonths: number): string {
   const years = Math.floor(totalMonths / MONTHS_PER_YEAR);
   const months = totalMonths % MONTHS_PER_YEAR;
   if (totalMonths < 1) return i18n.t('catalog.ageUnderOneMonth');
