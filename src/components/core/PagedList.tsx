@@ -68,6 +68,7 @@ export function PagedList<Item>({
       // A new first item must scroll into view, not stay above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshing={isRefreshing && !query.isPaused}
