@@ -1,7 +1,11 @@
 import { TextInput } from 'react-native';
 import type { Device } from '@/device/device';
 import type { KeyValueStorage } from '@/device/storage';
+import { browserCalendar } from './browser-calendar';
+import { browserDownloads } from './browser-downloads';
 import { browserFiles } from './browser-files';
+import { browserMaps } from './browser-maps';
+import { browserNotifications } from './browser-notifications';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 
 const browserStorage: KeyValueStorage = {
@@ -15,6 +19,10 @@ export const browserDevice: Device = {
   secureStorage: browserStorage,
   cacheStorage: browserStorage,
   files: browserFiles,
+  downloads: browserDownloads,
+  calendar: browserCalendar,
+  maps: browserMaps,
+  notifications: browserNotifications,
   DateTimePicker: BrowserDateTimePicker,
   SheetTextInput: TextInput,
   shareText: async (message) => void prompt('A phone opens the share sheet with this text:', message),

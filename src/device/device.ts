@@ -1,7 +1,11 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { CalendarAdapter } from './calendar';
 import type { DateTimePickerProps } from './date-time-picker';
+import type { DownloadAdapter } from './downloads';
 import type { FileAdapter } from './files';
+import type { MapAdapter } from './maps';
+import type { NotificationAdapter } from './notifications';
 import type { KeyValueStorage } from './storage';
 
 /** The capabilities that only a phone has. The entry point hands in an implementation. */
@@ -12,6 +16,10 @@ export interface Device {
   /** For the offline cache, which can exceed the 2 MB that AsyncStorage reads in one value on Android. */
   cacheStorage: KeyValueStorage;
   files: FileAdapter;
+  downloads: DownloadAdapter;
+  calendar: CalendarAdapter;
+  maps: MapAdapter;
+  notifications: NotificationAdapter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

@@ -1,6 +1,7 @@
 import { useDiscoverFiltersStore } from './discover-filters-store';
 import { useLanguageStore } from './language-store';
 import { useLastUserStore } from './last-user-store';
+import { useNotificationPromptStore } from './notification-prompt-store';
 import { useSessionStore } from './session-store';
 import { useSwipeStore } from './swipe-store';
 
@@ -14,7 +15,9 @@ const ACCOUNT_STORES = [
 
 export async function restoreStores(): Promise<void> {
   await Promise.all(
-    [useSessionStore, useLanguageStore, ...ACCOUNT_STORES].map((store) => store.persist.rehydrate()),
+    [useSessionStore, useLanguageStore, useNotificationPromptStore, ...ACCOUNT_STORES].map((store) =>
+      store.persist.rehydrate(),
+    ),
   );
 }
 

@@ -35,13 +35,16 @@ export function countElapsed(unit: 'day' | 'month', date: string): number {
   return dayjs.utc(getToday()).diff(dayjs.utc(date), unit);
 }
 
-/** Formats with a dayjs `pattern` in the current language. In Thai, `YYYY` is the Buddhist Era year. */
+/**
+ * Formats with a dayjs `pattern` in the current language. In Thai, `YYYY` is the Buddhist Era year, and `ddd` is
+ * the abbreviated weekday, which dayjs would spell out.
+ */
 export function formatDate(date: string, pattern = 'D MMM YYYY'): string {
   const language = getLanguage();
   return dayjs
     .utc(date)
     .locale(language)
-    .format(language === 'th' ? pattern.replace('YYYY', 'BBBB') : pattern);
+    .format(language === 'th' ? pattern.replace('YYYY', 'BBBB').replace(/\bddd\b/, 'dd') : pattern);
 }
 
 export function formatTime(time: string): string {

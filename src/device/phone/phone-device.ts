@@ -3,7 +3,11 @@ import { BackHandler, Linking } from 'react-native';
 import type { Device } from '../device';
 import { getApiUrl } from './api-url';
 import { PhoneDateTimePicker } from './PhoneDateTimePicker';
+import { phoneCalendar } from './phone-calendar';
+import { phoneDownloads } from './phone-downloads';
 import { phoneFiles } from './phone-files';
+import { phoneMaps } from './phone-maps';
+import { createPhoneNotifications } from './phone-notifications';
 import { fileStorage, keychainStorage } from './phone-storage';
 import { shareText } from './share-text';
 
@@ -20,6 +24,10 @@ export const phoneDevice: Device = {
   secureStorage: keychainStorage,
   cacheStorage: fileStorage,
   files: phoneFiles,
+  downloads: phoneDownloads,
+  calendar: phoneCalendar,
+  maps: phoneMaps,
+  notifications: createPhoneNotifications(() => import('expo-notifications')),
   DateTimePicker: PhoneDateTimePicker,
   SheetTextInput: BottomSheetTextInput,
   shareText,

@@ -12,6 +12,7 @@ export const queryKeys = {
   matches: ['matches'],
   messages: ['messages'],
   myChickens: ['myChickens'],
+  notifications: ['notifications'],
   pedigrees: ['pedigrees'],
   reminders: ['reminders'],
   search: ['search'],

@@ -1,4 +1,5 @@
 export { auth } from './auth';
+export { blocks } from './blocks';
 export { breeding } from './breeding';
 export { catalog } from './catalog';
 export { common } from './common';
@@ -7,7 +8,10 @@ export { errors } from './errors';
 export { favorites } from './favorites';
 export { health } from './health';
 export { likes } from './likes';
-export { pedigree } from './pedigree';
 export { mediaViewer } from './media-viewer';
+export { notifications } from './notifications';
+export { pedigree } from './pedigree';
 export { profile } from './profile';
+export { reports } from './reports';
 export { share } from './share';
+export { viewings } from './viewings';

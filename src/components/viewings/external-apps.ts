@@ -1,0 +1,42 @@
+import dayjs from 'dayjs';
+import { getDevice } from '@/device/device';
+import { i18n } from '@/i18n/i18n';
+import { requestConfirmation } from '@/stores/confirmation-store';
+import type { Viewing } from '@/types/api';
+import { formatMapPin } from '@/utils/map-pin';
+import { showToast } from '@/utils/toast';
+
+const CALENDAR_EVENT_DURATION_HOURS = 1;
+
+export async function openInMaps(viewing: Viewing): Promise<void> {
+  try {
+    await getDevice().maps.openPlace(viewing);
+  } catch {
+    showToast('error', i18n.t('viewings.mapsFailed'));
+  }
+}
+
+async function explainCalendarPermission(): Promise<void> {
+  const isConfirmed = await requestConfirmation({
+    title: i18n.t('viewings.calendarDeniedTitle'),
+    message: i18n.t('viewings.calendarDeniedMessage'),
+    confirmLabel: i18n.t('common.openSettings'),
+  });
+  if (isConfirmed) await getDevice().openSystemSettings();
+}
+
+export async function addToCalendar(viewing: Viewing, otherUserName: string): Promise<void> {
+  try {
+    const result = await getDevice().calendar.addEvent({
+      title: i18n.t('viewings.calendarTitle', { name: otherUserName }),
+      startDate: new Date(viewing.startsAt),
+      endDate: dayjs(viewing.startsAt).add(CALENDAR_EVENT_DURATION_HOURS, 'hour').toDate(),
+      location: viewing.placeName,
+      notes: [viewing.note, formatMapPin(viewing)].filter(Boolean).join('\n'),
+    });
+    if (result === 'saved') showToast('success', i18n.t('viewings.calendarSaved'));
+    if (result === 'denied') await explainCalendarPermission();
+  } catch {
+    showToast('error', i18n.t('viewings.calendarFailed'));
+  }
+}
