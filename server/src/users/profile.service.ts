@@ -21,7 +21,9 @@ export class ProfileService {
 
   async saveProfile(userId: string, { avatarMediaId, ...fields }: SaveProfileRequest): Promise<ProfileDto> {
     await this.manager.transaction(async (manager) => {
-      await manager.upsert(User, { id: userId, ...fields }, ['id']);
+      // Not an upsert, which also sets `id`: that key lock deadlocks with a like that creates a match.
+      await manager.createQueryBuilder().insert().into(User).values({ id: userId, ...fields }).orIgnore().execute();
+      await manager.update(User, userId, fields);
       const { province } = fields;
       await manager.update(Chicken, { ownerId: userId, province: Not(province) }, { province });
       if (avatarMediaId !== undefined) await this.replaceAvatar(manager, userId, avatarMediaId);
