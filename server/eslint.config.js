@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 export default defineConfig([
-  globalIgnores(['dist*/', '.data/']),
+  globalIgnores(['dist*/']),
   eslint.configs.recommended,
   typescriptEslint.configs.recommended,
   { rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] } },

@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import path from 'node:path';
 import { parseSettings, type Settings } from '../src/config/settings.js';
 
 export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/kaingam_dev';
@@ -9,7 +11,8 @@ export function getDevSettings(environment: Record<string, string | undefined>):
     JWT_SECRET: 'development-only-secret-of-32-characters',
     PUBLIC_URL: `http://localhost:${environment.PORT ?? 3000}`,
     SUPPORT_EMAIL: 'support@kaingam.example',
-    MEDIA_DIRECTORY: '.data/media',
+    // Outside the checkout, because every checkout on this computer shares the default database.
+    MEDIA_DIRECTORY: path.join(homedir(), '.kaingam', 'dev-media'),
     SMTP_URL: 'smtp://localhost',
     MAIL_FROM: 'KaiNgam <no-reply@kaingam.example>',
     LOG_LEVEL: 'warn',

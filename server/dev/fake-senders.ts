@@ -13,8 +13,8 @@ export interface RecordedPush extends PushPayload {
 export class FakeSenders {
   readonly texts: RecordedText[] = [];
   readonly pushes: RecordedPush[] = [];
-
-  constructor(private readonly printLine?: (line: string) => void) {}
+  /** When set, receives a line for each text and push. */
+  printLine?: (line: string) => void;
 
   readonly mailSender: MailSender = { send: ({ to, text }) => this.recordText(to, text) };
 
