@@ -2,7 +2,10 @@ import { getRelativeDate } from './seed-dates.js';
 import type { ChickenIds, SeedClients } from './seed-flocks.js';
 
 /** A line of three generations, with a name-only ancestor above it and a parent request from another user. */
-export async function seedPedigrees({ lanna, songKhwae }: SeedClients, chickenIds: ChickenIds): Promise<void> {
+export async function seedPedigrees(
+  { lanna, songKhwae }: SeedClients,
+  chickenIds: ChickenIds,
+): Promise<void> {
   const getParentsPath = (name: string): string => `/chickens/${chickenIds.get(name)}/parents`;
   const ancestor = await lanna.createResource('/ancestors', { name: 'แม่คำปัน', sex: 'hen' });
   const founderId = chickenIds.get('ขุนดอย');

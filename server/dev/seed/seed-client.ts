@@ -20,7 +20,10 @@ export class SeedClient {
     const isFile = body instanceof Uint8Array;
     const response = await fetch(this.apiUrl + path, {
       method,
-      headers: { Authorization: `Bearer ${this.accessToken}`, 'Content-Type': isFile ? 'image/webp' : 'application/json' },
+      headers: {
+        Authorization: `Bearer ${this.accessToken}`,
+        'Content-Type': isFile ? 'image/webp' : 'application/json',
+      },
       body: isFile ? body : JSON.stringify(body),
     });
     if (!response.ok) throw new Error(`Seeding failed: ${method} ${path} returned ${await response.text()}`);
@@ -42,13 +45,20 @@ export class SeedClient {
 
   /** Returns the media id. */
   async uploadImage(imageName: string, purpose: MediaPurpose): Promise<string> {
-    const { id, uploadUrl } = await this.callApi<UploadTargetDto>('POST', '/media', { kind: 'photo', purpose });
+    const { id, uploadUrl } = await this.callApi<UploadTargetDto>('POST', '/media', {
+      kind: 'photo',
+      purpose,
+    });
     await this.callApi('PUT', uploadUrl, await readFile(`dev/seed/images/${imageName}.webp`));
     return id;
   }
 
   async sendText(matchId: string, body: string): Promise<void> {
-    const socket = io(this.apiUrl, { transports: ['websocket'], auth: { token: this.accessToken }, forceNew: true });
+    const socket = io(this.apiUrl, {
+      transports: ['websocket'],
+      auth: { token: this.accessToken },
+      forceNew: true,
+    });
     const request = { matchId, clientId: randomUUID(), kind: 'text', body };
     const result = (await socket.emitWithAck('message:send', request)) as SendMessageResultDto;
     socket.close();
@@ -57,6 +67,9 @@ export class SeedClient {
 
   private async verifyIdentifier<Body>(basePath: string, identifier: string): Promise<Body> {
     await this.callApi('POST', `${basePath}/request`, { identifier });
-    return this.callApi('POST', `${basePath}/verify`, { identifier, code: this.senders.findLatestCode(identifier) });
+    return this.callApi('POST', `${basePath}/verify`, {
+      identifier,
+      code: this.senders.findLatestCode(identifier),
+    });
   }
 }

@@ -13,7 +13,10 @@ export type ChickenIds = Map<string, string>;
 
 const SEED_USER_ENTRIES = Object.entries(SEED_USERS) as [SeedUserKey, SeedUser][];
 
-async function createUser(client: SeedClient, { email, phone, displayName, province, bio, chickens }: SeedUser): Promise<void> {
+async function createUser(
+  client: SeedClient,
+  { email, phone, displayName, province, bio, chickens }: SeedUser,
+): Promise<void> {
   await client.signIn(email);
   const [plumage] = Object.values(chickens);
   const avatarMediaId = plumage && (await client.uploadImage(`${plumage}-2`, 'avatar'));
@@ -26,7 +29,12 @@ export async function seedUsers(clients: SeedClients): Promise<void> {
 }
 
 /** `variant` counts the earlier chickens of this plumage, and gives each its own cover, age and weight. */
-async function createChicken(client: SeedClient, name: string, plumage: Plumage, variant: number): Promise<string> {
+async function createChicken(
+  client: SeedClient,
+  name: string,
+  plumage: Plumage,
+  variant: number,
+): Promise<string> {
   const imageNames = VIEWS.map((_, index) => `${plumage}-${VIEWS[(variant + index) % VIEWS.length]}`);
   const ageMonths = AGE_MONTHS_BY_NAME[name] ?? 3 + name.length + variant * 7;
   const hatchDate = dayjs().subtract(ageMonths, 'month').subtract(name.length, 'day');
@@ -53,7 +61,10 @@ export async function seedChickens(clients: SeedClients): Promise<ChickenIds> {
       .filter((chicken) => chicken.roundIndex === roundIndex)
       .map(async (chicken) => {
         const variant = chickens.filter(({ plumage }) => plumage === chicken.plumage).indexOf(chicken);
-        chickenIds.set(chicken.name, await createChicken(clients[chicken.key], chicken.name, chicken.plumage, variant));
+        chickenIds.set(
+          chicken.name,
+          await createChicken(clients[chicken.key], chicken.name, chicken.plumage, variant),
+        );
       });
     await Promise.all(creations);
   }

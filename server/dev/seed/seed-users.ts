@@ -31,7 +31,12 @@ export const SEED_USERS = {
     displayName: 'สองแควฟาร์ม',
     province: 'TH-65',
     bio: 'อนุรักษ์ไก่เหลืองหางขาวสายพิษณุโลก ยินดีแลกเปลี่ยนความรู้เรื่องการคัดพันธุ์',
-    chickens: { ทองแท้: 'lueang-hang-khao-rooster', ขุนศึก: 'pradu-hang-dam-rooster', ดาวเรือง: 'betong-hen', สำลี: 'chee-rooster' },
+    chickens: {
+      ทองแท้: 'lueang-hang-khao-rooster',
+      ขุนศึก: 'pradu-hang-dam-rooster',
+      ดาวเรือง: 'betong-hen',
+      สำลี: 'chee-rooster',
+    },
   },
   nok: {
     ...TEST_LOGINS.enthusiast,
@@ -52,7 +57,12 @@ export const SEED_USERS = {
     displayName: 'โคราชเฮอริเทจฟาร์ม',
     province: 'TH-30',
     bio: 'ฟาร์มครอบครัวรุ่นที่สาม อยู่ปากช่อง',
-    chickens: { ตะวัน: 'daeng-rooster', ภูผา: 'brahma-rooster', ถั่วแดง: 'rhode-island-red-hen', ทองเอก: 'lueang-hang-khao-rooster' },
+    chickens: {
+      ตะวัน: 'daeng-rooster',
+      ภูผา: 'brahma-rooster',
+      ถั่วแดง: 'rhode-island-red-hen',
+      ทองเอก: 'lueang-hang-khao-rooster',
+    },
   },
   banKaiDam: {
     email: 'bankaidam@example.com',
@@ -87,7 +97,12 @@ export const SEED_USERS = {
     displayName: 'พี่ต้น ไก่แจ้เมืองจันท์',
     province: 'TH-22',
     bio: 'ส่งไก่แจ้เข้าประกวดทุกปี',
-    chickens: { ข้าวปุ้น: 'kai-jae-rooster', จิ๋ว: 'kai-jae-rooster', พลอย: 'sebright-hen', มังคุด: 'kai-jae-rooster' },
+    chickens: {
+      ข้าวปุ้น: 'kai-jae-rooster',
+      จิ๋ว: 'kai-jae-rooster',
+      พลอย: 'sebright-hen',
+      มังคุด: 'kai-jae-rooster',
+    },
   },
   betong: {
     email: 'betong@example.com',
@@ -108,4 +123,11 @@ export const SEED_USERS = {
 export type SeedUserKey = keyof typeof SEED_USERS;
 
 /** Chickens in a pedigree need ages in generation order. */
-export const AGE_MONTHS_BY_NAME: Record<string, number> = { ขุนดอย: 46, คำแก้ว: 42, พายุ: 25, เอื้องผึ้ง: 22, ขุนศึก: 14, สายหมอก: 9 };
+export const AGE_MONTHS_BY_NAME: Record<string, number> = {
+  ขุนดอย: 46,
+  คำแก้ว: 42,
+  พายุ: 25,
+  เอื้องผึ้ง: 22,
+  ขุนศึก: 14,
+  สายหมอก: 9,
+};

@@ -22,7 +22,13 @@ export class ProfileService {
   async saveProfile(userId: string, { avatarMediaId, ...fields }: SaveProfileRequest): Promise<ProfileDto> {
     await this.manager.transaction(async (manager) => {
       // Not an upsert, which also sets `id`: that key lock deadlocks with a like that creates a match.
-      await manager.createQueryBuilder().insert().into(User).values({ id: userId, ...fields }).orIgnore().execute();
+      await manager
+        .createQueryBuilder()
+        .insert()
+        .into(User)
+        .values({ id: userId, ...fields })
+        .orIgnore()
+        .execute();
       await manager.update(User, userId, fields);
       const { province } = fields;
       await manager.update(Chicken, { ownerId: userId, province: Not(province) }, { province });

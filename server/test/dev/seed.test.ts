@@ -11,7 +11,10 @@ let testLogin;
 beforeAll(async () => {
   await seedDatabase(app.url, app.senders);
   await app.anonymous.post('/auth/request', { identifier: '0810000001' });
-  const { body } = await app.anonymous.post('/auth/verify', { identifier: '0810000001', code: TEST_LOGIN_CODE });
+  const { body } = await app.anonymous.post('/auth/verify', {
+    identifier: '0810000001',
+    code: TEST_LOGIN_CODE,
+  });
   testLogin = createHttpClient(app.url, body.accessToken);
 }, 300_000);
 
