@@ -6,6 +6,7 @@ import { browserDownloads } from './browser-downloads';
 import { browserFiles } from './browser-files';
 import { browserMaps } from './browser-maps';
 import { browserNotifications } from './browser-notifications';
+import { browserMedia } from './browser-media';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 
 const browserStorage: KeyValueStorage = {
@@ -23,6 +24,7 @@ export const browserDevice: Device = {
   calendar: browserCalendar,
   maps: browserMaps,
   notifications: browserNotifications,
+  media: browserMedia,
   DateTimePicker: BrowserDateTimePicker,
   SheetTextInput: TextInput,
   shareText: async (message) => void prompt('A phone opens the share sheet with this text:', message),

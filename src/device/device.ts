@@ -6,6 +6,7 @@ import type { DownloadAdapter } from './downloads';
 import type { FileAdapter } from './files';
 import type { MapAdapter } from './maps';
 import type { NotificationAdapter } from './notifications';
+import type { MediaAdapter } from './media';
 import type { KeyValueStorage } from './storage';
 
 /** The capabilities that only a phone has. The entry point hands in an implementation. */
@@ -20,6 +21,7 @@ export interface Device {
   calendar: CalendarAdapter;
   maps: MapAdapter;
   notifications: NotificationAdapter;
+  media: MediaAdapter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 import type { Device } from '@/device/device';
+import { createFakeMedia } from './fake-media';
 import { buildMedia } from './fixtures';
 
 function createMemoryStorage() {
@@ -49,6 +50,7 @@ export function createFakeDevice(apiUrl): Device {
       replaceReminders: jest.fn(async () => {}),
       clearNotifications: jest.fn(async () => {}),
     },
+    media: createFakeMedia(),
     DateTimePicker: FakeDateTimePicker,
     SheetTextInput: TextInput,
     shareText: jest.fn(async () => {}),

@@ -20,4 +20,5 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./expo-image-manipulator-mock'));
 jest.mock('expo-video', () => jest.requireActual('./expo-video-mock'));

@@ -8,6 +8,7 @@ import { useSaveProfile } from '@/hooks/account/useAccount';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { getLanguage } from '@/i18n/i18n';
 import { showSubmitError } from '@/utils/form-errors';
+import { AvatarField } from './AvatarField';
 import { useProfileForm } from './profile-form';
 import { ProfileFields } from './ProfileFields';
 
@@ -34,6 +35,7 @@ export function OnboardingScreen(): ReactNode {
         </Text>
         <Text color="muted">{t('profile.onboardingHint')}</Text>
       </View>
+      <AvatarField control={form.control} isSaving={saveProfile.isPending} />
       <ProfileFields control={form.control} />
       <Button
         label={t('profile.useAnotherAccount')}

@@ -10,6 +10,8 @@ export interface ProfileValues {
   displayName: string;
   province: string;
   bio: string;
+  /** A new avatar. `null` removes the saved one, and `undefined` keeps it. */
+  avatarFileUri?: string | null;
 }
 
 export function useProfileForm(profile?: Profile): UseFormReturn<ProfileValues> {
@@ -20,6 +22,7 @@ export function useProfileForm(profile?: Profile): UseFormReturn<ProfileValues> 
     displayName: z.string().trim().min(min, lengthMessage).max(max, lengthMessage),
     province: z.string().min(1, t('profile.selectProvince')),
     bio: buildTextSchema(LIMITS.bioMaxLength),
+    avatarFileUri: z.string().nullish(),
   });
   return useForm({
     resolver: zodResolver(schema),
@@ -28,6 +31,7 @@ export function useProfileForm(profile?: Profile): UseFormReturn<ProfileValues> 
       displayName: profile?.displayName ?? '',
       province: profile?.province ?? '',
       bio: profile?.bio ?? '',
+      avatarFileUri: undefined,
     },
   });
 }

@@ -8,6 +8,7 @@ import { phoneDownloads } from './phone-downloads';
 import { phoneFiles } from './phone-files';
 import { phoneMaps } from './phone-maps';
 import { createPhoneNotifications } from './phone-notifications';
+import { phoneMedia } from './phone-media';
 import { fileStorage, keychainStorage } from './phone-storage';
 import { shareText } from './share-text';
 
@@ -28,6 +29,7 @@ export const phoneDevice: Device = {
   calendar: phoneCalendar,
   maps: phoneMaps,
   notifications: createPhoneNotifications(() => import('expo-notifications')),
+  media: phoneMedia,
   DateTimePicker: PhoneDateTimePicker,
   SheetTextInput: BottomSheetTextInput,
   shareText,

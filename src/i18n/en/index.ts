@@ -11,6 +11,7 @@ export { likes } from './likes';
 export { mediaViewer } from './media-viewer';
 export { notifications } from './notifications';
 export { pedigree } from './pedigree';
+export { mediaPicker } from './media-picker';
 export { profile } from './profile';
 export { reports } from './reports';
 export { share } from './share';

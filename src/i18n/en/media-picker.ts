@@ -1,0 +1,40 @@
+export const mediaPicker = {
+  chooseFromLibrary: 'Choose from library',
+  capture: { photo: 'Take a photo', video: 'Record a video' },
+  shutter: { photo: 'Shutter', video: 'Start recording' },
+  stopRecording: 'Stop recording',
+  secondsLeft: '{{seconds}} s left',
+  switchCamera: 'Switch camera',
+  cameraHints: { photo: 'Daylight gives the truest colors', video: 'Up to {{seconds}} seconds' },
+  cameraFailed: 'The camera didn’t work. Try again, or choose from your library.',
+  microphoneDenied: 'Allow the microphone to record sound.',
+  deniedTitles: { camera: 'Allow camera access', library: 'Allow photo access' },
+  deniedMessages: {
+    camera:
+      'KaiNgam needs the camera to take your photos and videos. You can allow it in your phone’s settings.',
+    library:
+      'KaiNgam needs access to add the photos and videos you choose. You can allow it in your phone’s settings.',
+  },
+  tooMany: {
+    photo: 'Photos over the limit were left out.',
+    video: 'Videos over the limit were left out.',
+  },
+  cropTitle: 'Crop',
+  cropHint: 'Drag to move, pinch to zoom',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  moveFrame: {
+    left: 'Move frame left',
+    right: 'Move frame right',
+    up: 'Move frame up',
+    down: 'Move frame down',
+  },
+  usePhotos_one: 'Use {{count}} photo',
+  usePhotos_other: 'Use {{count}} photos',
+  itemLabels: { photo: 'Photo {{number}}', video: 'Video {{number}}' },
+  uploading: 'Uploading {{percent}}%',
+  uploadsWhenOnline: 'Uploads when you’re back online',
+  addAvatar: 'Add a profile photo',
+  changeAvatar: 'Change profile photo',
+  removeAvatar: 'Remove photo',
+};
