@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useAccount, useUserId } from '@/hooks/account/useAccount';
+import { useChickenLinkAfterSignIn } from '@/hooks/share/useChickenLinkAfterSignIn';
 import { useAppConfig } from '@/hooks/useCatalog';
 import { selectLanguage } from '@/stores/language-store';
 import { StartupScreen } from './StartupScreen';
@@ -11,6 +12,7 @@ export function RootNavigator(): ReactNode {
   const account = useAccount();
   const appConfig = useAppConfig();
   const profile = isSignedIn ? account.data?.profile : undefined;
+  useChickenLinkAfterSignIn();
 
   const language = profile?.language;
   useEffect(() => {
