@@ -22,6 +22,8 @@ export const LIGHT_COLORS = {
   onPhoto: '#FFFFFF',
   /** The dark panel behind text on a photo. */
   photoPanel: '#1A1412',
+  /** Coral on an `onPhoto` background, which stays white in the dark theme. */
+  brand: '#CE3818',
 };
 
 export type ThemeColors = typeof LIGHT_COLORS;
@@ -49,6 +51,7 @@ export const DARK_COLORS: ThemeColors = {
   henTint: '#421B24',
   onPhoto: LIGHT_COLORS.onPhoto,
   photoPanel: LIGHT_COLORS.photoPanel,
+  brand: LIGHT_COLORS.brand,
 };
 
 /** White text has a contrast of 4.5 or more only up to the middle stop. */

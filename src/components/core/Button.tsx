@@ -15,6 +15,8 @@ const VARIANTS = {
   danger: { backgroundClass: 'bg-danger', color: 'onPrimary' },
   text: { backgroundClass: 'bg-transparent', color: 'primary' },
   dangerText: { backgroundClass: 'bg-transparent', color: 'danger' },
+  onBrand: { backgroundClass: 'bg-on-photo', color: 'brand' },
+  onBrandOutline: { backgroundClass: 'border border-on-photo bg-black/25', color: 'onPhoto' },
 } satisfies Record<string, { backgroundClass: string; color: ColorName }>;
 
 export interface ButtonProps {
