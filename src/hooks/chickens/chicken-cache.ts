@@ -1,15 +1,22 @@
-import type { Chicken } from '@/types/api';
-import { updatePagedItems } from '../query/paged-cache';
+import type { InfiniteData } from '@tanstack/react-query';
+import type { Chicken, ChickenPage } from '@/types/api';
+import { applyLiveUpdate } from '../query/live-updates';
 import { queryClient } from '../query/query-client';
 import { queryKeys } from '../query/query-keys';
 
-/** Changes the cached copies that show a chicken's like and favorite state: its detail and its card. */
+/**
+ * Changes the cached copies that show a chicken's favorite state: its detail and its card.
+ * A response in flight gets the same change, so that it does not revert it.
+ */
 export function updateCachedChicken(chickenId: string, fields: Partial<Chicken>): void {
-  queryClient.setQueryData<Chicken>(
-    [...queryKeys.chicken, chickenId],
-    (chicken) => chicken && { ...chicken, ...fields },
-  );
-  updatePagedItems<Chicken>(queryKeys.discover, (chickens) =>
-    chickens.map((chicken) => (chicken.id === chickenId ? { ...chicken, ...fields } : chicken)),
-  );
+  const updateChicken = (chicken: Chicken): Chicken =>
+    chicken.id === chickenId ? { ...chicken, ...fields } : chicken;
+
+  applyLiveUpdate([...queryKeys.chicken, chickenId], updateChicken);
+  for (const [queryKey] of queryClient.getQueriesData({ queryKey: queryKeys.discover })) {
+    applyLiveUpdate<InfiniteData<ChickenPage>>(queryKey, (data) => ({
+      ...data,
+      pages: data.pages.map((page) => ({ ...page, items: page.items.map(updateChicken) })),
+    }));
+  }
 }
