@@ -8,3 +8,7 @@ export function createSwipe(request: SwipeRequest): Promise<SwipeResult> {
 export function deletePass(chickenId: string): Promise<void> {
   return httpClient.delete(`/swipes/passes/${chickenId}`);
 }
+
+export function deleteAllPasses(): Promise<void> {
+  return httpClient.delete('/swipes/passes');
+}

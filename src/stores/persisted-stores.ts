@@ -1,3 +1,4 @@
+import { useAnnouncedMatchesStore } from './announced-matches-store';
 import { useDiscoverFiltersStore } from './discover-filters-store';
 import { useLanguageStore } from './language-store';
 import { useLastUserStore } from './last-user-store';
@@ -8,6 +9,7 @@ import { useSwipeStore } from './swipe-store';
 /** The stores whose content belongs to the signed-in account. */
 // prettier-ignore
 const ACCOUNT_STORES = [
+  useAnnouncedMatchesStore,
   useDiscoverFiltersStore,
   useLastUserStore,
   useSwipeStore,

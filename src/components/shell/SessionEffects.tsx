@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { MatchModalHost } from '@/components/match-modal/MatchModalHost';
 
 /** Runs the subscriptions that last for the whole session, whichever screen is open. */
 export function SessionEffects(): ReactNode {
-  return null;
+  return <MatchModalHost />;
 }

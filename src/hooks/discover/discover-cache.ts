@@ -1,6 +1,6 @@
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { countFilters, type DiscoverFilters, useDiscoverFiltersStore } from '@/stores/discover-filters-store';
-import type { Chicken, ChickenPage } from '@/types/api';
+import type { ChickenPage } from '@/types/api';
 import { queryClient } from '../query/query-client';
 import { queryKeys } from '../query/query-keys';
 
@@ -43,21 +43,4 @@ export function removeSwipedPages(filters: DiscoverFilters, swipedIds: Set<strin
     // The first parameter stays empty, so that a refetch starts at the newest chicken.
     return { pages, pageParams: data.pageParams.slice(0, pages.length) };
   });
-}
-
-/** Reinserts a passed chicken, which a finished or running refetch may have omitted. */
-export function restoreCachedCard(filters: DiscoverFilters, chicken: Chicken): void {
-  const queryKey = getDiscoverQueryKey(filters);
-  void queryClient.cancelQueries({ queryKey, exact: true });
-  queryClient.setQueryData<CardPages>(
-    queryKey,
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, index) => {
-          const otherItems = page.items.filter(({ id }) => id !== chicken.id);
-          return { ...page, items: index === 0 ? [chicken, ...otherItems] : otherItems };
-        }),
-      },
-  );
 }

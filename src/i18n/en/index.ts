@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { blocks } from './blocks';
 export { breeding } from './breeding';
 export { catalog } from './catalog';
+export { chickenDetail } from './chicken-detail';
 export { common } from './common';
 export { discover } from './discover';
 export { errors } from './errors';

@@ -1,1 +1,1 @@
-export { FavoritesScreen as default } from '@/components/favorites/FavoritesScreen';
+export { DiscoverScreen as default } from '@/components/discover/DiscoverScreen';

@@ -1,0 +1,1 @@
+export { ChickenDetailScreen as default } from '@/components/chicken-detail/ChickenDetailScreen';

@@ -1,0 +1,52 @@
+import { clsx } from 'clsx';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
+import { HealthTab } from '@/components/health/HealthTab';
+import { PedigreeTab } from '@/components/pedigree/PedigreeTab';
+import type { Chicken } from '@/types/api';
+import { AboutTab } from './AboutTab';
+
+const TAB_PANELS = { about: AboutTab, pedigree: PedigreeTab, health: HealthTab };
+const TAB_NAMES = ['about', 'pedigree', 'health'] as const;
+
+export function DetailTabs({ chicken }: { chicken: Chicken }): ReactNode {
+  const { t } = useTranslation();
+  const [selectedName, setSelectedName] = useState<keyof typeof TAB_PANELS>('about');
+  const TabPanel = TAB_PANELS[selectedName];
+  return (
+    <>
+      <View role="tablist" className="flex-row rounded-full bg-field">
+        {TAB_NAMES.map((name) => {
+          const isSelected = name === selectedName;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              className="min-h-11 shrink grow p-1"
+              onPress={() => setSelectedName(name)}
+            >
+              <View
+                className={clsx(
+                  'grow items-center justify-center rounded-full px-2',
+                  isSelected ? 'bg-primary' : 'bg-transparent',
+                )}
+              >
+                <Text variant="smallHeading" color={isSelected ? 'onPrimary' : 'muted'} numberOfLines={1}>
+                  {t(`chickenDetail.tabs.${name}`)}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+      {/* The minimum height keeps the page from jumping when a shorter tab is selected. */}
+      <View className="min-h-72">
+        <TabPanel chicken={chicken} />
+      </View>
+    </>
+  );
+}
