@@ -30,10 +30,19 @@ export function useOffspring(chickenId: string): PagedQuery<ChickenPage> {
   });
 }
 
-export function useParentCandidates(sex: ParentSex, query: string): PagedQuery<ParentCandidatePage> {
+/** Leaves out `childId`, which cannot be its own parent. */
+export function useParentCandidates(
+  sex: ParentSex,
+  query: string,
+  childId?: string,
+): PagedQuery<ParentCandidatePage> {
   return usePagedQuery({
     queryKey: [...queryKeys.pedigrees, 'candidates', sex, query],
     getPage: (cursor) => getParentCandidates({ sex, query, cursor }),
+    select: (data) => ({
+      ...data,
+      pages: data.pages.map((page) => ({ ...page, items: page.items.filter(({ id }) => id !== childId) })),
+    }),
     placeholderData: keepPreviousData,
     // A new match or a matched user's new chicken adds candidates without invalidating this query.
     staleTime: 0,

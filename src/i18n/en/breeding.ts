@@ -7,7 +7,7 @@ export const breeding = {
   bandNumber: 'Band number',
   note: 'Note',
   selectDate: 'Select a date',
-  clearField: 'Clear {{label}}',
+  clearDate: 'Clear date',
   searchPlaceholder: 'Name or band number',
   offlineForm: 'Go online to save',
   deleted: 'Deleted',

@@ -26,6 +26,8 @@ export const pedigree = {
   parentsTitle: 'Parents',
   parentsHint: 'Choose one of your chickens or a match’s chicken, or just type a name.',
   select: { sire: 'Choose a sire', dam: 'Choose a dam' },
+  remove: { sire: 'Remove sire', dam: 'Remove dam' },
+  confirmedBy: 'Confirmed by {{name}}',
   needsConfirmation: 'Others see this parent once {{name}} confirms.',
   noCandidates: 'No chicken to choose here. You can add one by name.',
   addAncestor: 'Add by name only',

@@ -7,7 +7,7 @@ export const breeding = {
   bandNumber: 'เบอร์ห่วงขา',
   note: 'หมายเหตุ',
   selectDate: 'เลือกวันที่',
-  clearField: 'ล้าง{{label}}',
+  clearDate: 'ล้างวันที่',
   searchPlaceholder: 'ชื่อหรือเบอร์ห่วงขา',
   offlineForm: 'ต้องเชื่อมต่ออินเทอร์เน็ตก่อนจึงจะบันทึกได้',
   deleted: 'ลบแล้ว',

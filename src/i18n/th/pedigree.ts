@@ -26,6 +26,8 @@ export const pedigree = {
   parentsTitle: 'พ่อแม่พันธุ์',
   parentsHint: 'เลือกจากไก่ของคุณ ไก่ของคนที่แมตช์กัน หรือกรอกแค่ชื่อก็ได้',
   select: { sire: 'เลือกพ่อพันธุ์', dam: 'เลือกแม่พันธุ์' },
+  remove: { sire: 'นำพ่อพันธุ์ออก', dam: 'นำแม่พันธุ์ออก' },
+  confirmedBy: '{{name}} ยืนยันแล้ว',
   needsConfirmation: 'คนอื่นจะเห็นเมื่อ {{name}} ยืนยันแล้ว',
   noCandidates: 'ไม่พบไก่ให้เลือก คุณเพิ่มแค่ชื่อได้',
   addAncestor: 'เพิ่มแค่ชื่อ',

@@ -1,0 +1,1 @@
+export { EditAncestorScreen as default } from '@/components/parents/EditAncestorScreen';

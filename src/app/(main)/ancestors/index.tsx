@@ -1,0 +1,1 @@
+export { AncestorsScreen as default } from '@/components/parents/AncestorsScreen';

@@ -1,0 +1,1 @@
+export { EditChickScreen as default } from '@/components/chicks/EditChickScreen';

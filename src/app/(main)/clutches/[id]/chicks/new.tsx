@@ -1,0 +1,1 @@
+export { AddChicksScreen as default } from '@/components/chicks/AddChicksScreen';

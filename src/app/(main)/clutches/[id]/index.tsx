@@ -1,0 +1,1 @@
+export { ClutchDetailScreen as default } from '@/components/clutches/ClutchDetailScreen';

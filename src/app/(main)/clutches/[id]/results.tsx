@@ -1,0 +1,1 @@
+export { ClutchResultsScreen as default } from '@/components/clutches/ClutchResultsScreen';

@@ -1,0 +1,1 @@
+export { NewClutchScreen as default } from '@/components/clutches/NewClutchScreen';

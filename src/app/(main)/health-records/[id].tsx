@@ -1,0 +1,1 @@
+export { EditHealthRecordScreen as default } from '@/components/health/EditHealthRecordScreen';

@@ -1,0 +1,1 @@
+export { NewHealthRecordScreen as default } from '@/components/health/NewHealthRecordScreen';

@@ -1,0 +1,1 @@
+export { PairingCheckScreen as default } from '@/components/pairing/PairingCheckScreen';

@@ -1,0 +1,1 @@
+export { ParentRequestsScreen as default } from '@/components/parents/ParentRequestsScreen';

@@ -1,0 +1,70 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/core/Button';
+import { FormTextField } from '@/components/core/FormTextField';
+import { Text } from '@/components/core/Text';
+import { useCreateAncestor } from '@/hooks/pedigree/useAncestors';
+import type { Ancestor, ParentSex } from '@/types/api';
+import { showSubmitError } from '@/utils/form-errors';
+import { buildAncestorSchema } from './ancestor-schema';
+
+interface NewAncestorFormProps {
+  sex: ParentSex;
+  initialName: string;
+  onCreated: (ancestor: Ancestor) => void;
+  onCancel: () => void;
+}
+
+export function NewAncestorForm({ sex, initialName, onCreated, onCancel }: NewAncestorFormProps): ReactNode {
+  const { t } = useTranslation();
+  const [clientId] = useState(randomUUID);
+  const createAncestor = useCreateAncestor();
+  const form = useForm({
+    resolver: zodResolver(buildAncestorSchema()),
+    defaultValues: { name: initialName, bandNumber: '' },
+  });
+
+  const submitForm = form.handleSubmit((values) =>
+    createAncestor.mutate(
+      { ...values, sex, clientId },
+      { onSuccess: (ancestor) => onCreated(ancestor), onError: (error) => showSubmitError(form, error) },
+    ),
+  );
+
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View className="gap-3 px-5">
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('pedigree.name')}
+          autoFocus={initialName === ''}
+        />
+        <FormTextField
+          control={form.control}
+          name="bandNumber"
+          label={t('breeding.bandNumber')}
+          isOptional
+          autoCorrect={false}
+        />
+        <View className="flex-row gap-3 pt-1">
+          <Button label={t('common.back')} variant="neutral" onPress={onCancel} />
+          <Button
+            label={t('pedigree.addAndSelect')}
+            isLoading={createAncestor.isPending}
+            className="flex-1"
+            onPress={submitForm}
+          />
+        </View>
+        <Text variant="small" color="muted">
+          {t('pedigree.addAncestorHint')}
+        </Text>
+      </View>
+    </BottomSheetScrollView>
+  );
+}

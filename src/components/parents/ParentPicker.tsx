@@ -1,0 +1,60 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NodeList } from '@/components/breeding/NodeList';
+import { useSearchText } from '@/components/breeding/useSearchText';
+import { Button } from '@/components/core/Button';
+import { Text } from '@/components/core/Text';
+import { NodeRow } from '@/components/pedigree/NodeRow';
+import { useParentCandidates } from '@/hooks/pedigree/usePedigree';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import type { ParentCandidate, ParentSex } from '@/types/api';
+import { NewAncestorForm } from './NewAncestorForm';
+
+interface ParentPickerProps {
+  sex: ParentSex;
+  /** The node whose parent is being set, which the list leaves out. */
+  childId?: string;
+  onSelect: (candidate: ParentCandidate) => void;
+}
+
+/** The content of a sheet that selects a parent, or creates a name-only ancestor and selects that. */
+export function ParentPicker({ sex, childId, onSelect }: ParentPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const search = useSearchText();
+  const candidates = useParentCandidates(sex, search.query, childId);
+  const ancestorForm = useDisclosure();
+
+  if (ancestorForm.isOpen) {
+    return (
+      <NewAncestorForm
+        sex={sex}
+        initialName={search.text.trim()}
+        onCreated={onSelect}
+        onCancel={ancestorForm.close}
+      />
+    );
+  }
+  return (
+    <NodeList
+      search={search}
+      query={candidates}
+      renderItem={(candidate) => <NodeRow node={candidate} onPress={() => onSelect(candidate)} />}
+      header={
+        <Button
+          label={t('pedigree.addAncestor')}
+          icon={PenLine}
+          variant="secondary"
+          size="small"
+          className="my-1.5"
+          onPress={ancestorForm.open}
+        />
+      }
+      empty={
+        <Text color="muted" className="py-8 text-center">
+          {t('pedigree.noCandidates')}
+        </Text>
+      }
+    />
+  );
+}

@@ -1,0 +1,27 @@
+export const chicks = {
+  title: 'Chicks ({{count}})',
+  privacyNotice: 'Only you see these. Create a profile once a chick has grown.',
+  add: 'Add chicks',
+  edit: 'Edit chick',
+  editBand: 'Edit chick {{bandNumber}}',
+  delete: 'Delete chick',
+  deleteMessage: 'Chick {{bandNumber}} will be removed from this clutch. Its profile, if it has one, stays.',
+  createProfile: 'Create profile',
+  viewProfile: 'View profile',
+  modes: {
+    sequence: {
+      tab: 'In sequence',
+      label: 'First band number',
+      hint: 'For example A-01. We number the rest.',
+    },
+    list: { tab: 'Type each one', label: 'Band numbers', hint: 'Separate them with commas or new lines' },
+  },
+  count: 'Number of chicks',
+  addableCount: 'You can add up to {{count}} to this clutch',
+  preview_one: '{{count}} chick will be added',
+  preview_other: '{{count}} chicks will be added',
+  bandRequired: 'Enter a band number',
+  bandTooLong: 'A band number has at most {{max}} characters',
+  duplicateBand: 'A band number is in the list twice',
+  notePlaceholder: 'Color, markings, sex',
+};
