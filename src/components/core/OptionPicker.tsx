@@ -16,6 +16,8 @@ export interface PickerOption {
   aliases?: string[];
   /** A heading, shown above the first of the consecutive options that share it. */
   section?: string;
+  /** Stays listed whatever the search, as "Other" must. */
+  isAlwaysListed?: boolean;
 }
 
 interface OptionListProps {
@@ -28,8 +30,8 @@ function OptionList({ options, value, onSelect }: OptionListProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const matchingOptions = options.filter(({ label, aliases = [] }) =>
-    matchesQuery([label, ...aliases], query),
+  const matchingOptions = options.filter(({ label, aliases = [], isAlwaysListed }) =>
+    isAlwaysListed || matchesQuery([label, ...aliases], query),
   );
   return (
     <>
