@@ -1,4 +1,5 @@
 import { useAnnouncedMatchesStore } from './announced-matches-store';
+import { useChickenDraftStore } from './chicken-draft-store';
 import { useDiscoverFiltersStore } from './discover-filters-store';
 import { useLanguageStore } from './language-store';
 import { useLastUserStore } from './last-user-store';
@@ -10,6 +11,7 @@ import { useSwipeStore } from './swipe-store';
 // prettier-ignore
 const ACCOUNT_STORES = [
   useAnnouncedMatchesStore,
+  useChickenDraftStore,
   useDiscoverFiltersStore,
   useLastUserStore,
   useSwipeStore,

@@ -30,8 +30,8 @@ function OptionList({ options, value, onSelect }: OptionListProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const matchingOptions = options.filter(({ label, aliases = [], isAlwaysListed }) =>
-    isAlwaysListed || matchesQuery([label, ...aliases], query),
+  const matchingOptions = options.filter(
+    ({ label, aliases = [], isAlwaysListed }) => isAlwaysListed || matchesQuery([label, ...aliases], query),
   );
   return (
     <>

@@ -3,17 +3,26 @@ import { getMyChickens } from '@/services/chickens-service';
 import type { OwnChickenPage, Sex } from '@/types/api';
 import { queryKeys } from '../query/query-keys';
 import { PERSIST_ALL } from '../query/query-persistence';
-import { type PagedQuery, usePagedQuery } from '../query/usePagedQuery';
+import { type PagedQuery, type PagedQueryOptions, usePagedQuery } from '../query/usePagedQuery';
 
-export function useMyChickens({
+interface MyChickensFilters {
+  query?: string;
+  sex?: Sex;
+}
+
+export function getMyChickensOptions({
   query,
   sex,
-}: { query?: string; sex?: Sex } = {}): PagedQuery<OwnChickenPage> {
+}: MyChickensFilters = {}): PagedQueryOptions<OwnChickenPage> {
   const filters = { query: query?.trim() || undefined, sex };
   const isFiltered = Boolean(filters.query || filters.sex);
-  return usePagedQuery({
+  return {
     queryKey: [...queryKeys.myChickens, filters],
     getPage: (cursor) => getMyChickens({ ...filters, cursor }),
     ...(isFiltered ? { placeholderData: keepPreviousData } : PERSIST_ALL),
-  });
+  };
+}
+
+export function useMyChickens(filters?: MyChickensFilters): PagedQuery<OwnChickenPage> {
+  return usePagedQuery(getMyChickensOptions(filters));
 }

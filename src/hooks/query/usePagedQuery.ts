@@ -12,7 +12,7 @@ type Cursor = string | undefined;
 
 export type PagedQuery<ListPage> = UseInfiniteQueryResult<InfiniteData<ListPage>>;
 
-type PagedQueryOptions<ListPage> = Omit<
+export type PagedQueryOptions<ListPage> = Omit<
   UseInfiniteQueryOptions<ListPage, Error, InfiniteData<ListPage>, QueryKey, Cursor>,
   'queryFn' | 'initialPageParam' | 'getNextPageParam'
 > & { getPage: (cursor: Cursor) => Promise<ListPage> };

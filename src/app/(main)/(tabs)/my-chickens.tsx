@@ -1,0 +1,1 @@
+export { MyChickensScreen as default } from '@/components/my-chickens/MyChickensScreen';

@@ -1,0 +1,1 @@
+export { EditChickenScreen as default } from '@/components/editor/EditChickenScreen';

@@ -1,0 +1,1 @@
+export { NewChickenScreen as default } from '@/components/editor/NewChickenScreen';

@@ -1,0 +1,40 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import type { Chicken, OwnChickenPage, Sex } from '@/types/api';
+import { matchesQuery } from '@/utils/text';
+import { useIsOnline } from '../query/app-status';
+import { type PagedQuery, usePagedItems, usePagedQuery } from '../query/usePagedQuery';
+import { useDebouncedValue } from '../useDebouncedValue';
+import { getMyChickensOptions, useMyChickens } from './useMyChickens';
+
+/** These pages load without scrolling, so that they can be searched offline. */
+const PREFETCHED_PAGE_COUNT = 5;
+
+/** Like `useMyChickens`, but filters the cached chickens and asks the server only if they are incomplete. */
+export function useOfflineMyChickens(query: string, sex: Sex | undefined): PagedQuery<OwnChickenPage> {
+  const filterPages = useCallback(
+    (data: InfiniteData<OwnChickenPage>) => {
+      const isMatch = (chicken: Chicken): boolean =>
+        (!sex || chicken.sex === sex) && matchesQuery([chicken.name, chicken.bandNumber ?? ''], query);
+      return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.filter(isMatch) })) };
+    },
+    [query, sex],
+  );
+  const cachedResult = usePagedQuery({ ...getMyChickensOptions(), select: filterPages });
+  const hasCachedMatches = usePagedItems(cachedResult).length > 0;
+
+  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = cachedResult;
+  const pageCount = data?.pages.length ?? 0;
+  const canFetchNextPage = hasNextPage && fetchStatus === 'idle' && !isError;
+  useEffect(() => {
+    if (canFetchNextPage && pageCount < PREFETCHED_PAGE_COUNT) void fetchNextPage({ cancelRefetch: false });
+  }, [canFetchNextPage, pageCount, fetchNextPage]);
+
+  const debouncedQuery = useDebouncedValue(query);
+  const needsServer = useIsOnline() && hasNextPage;
+  const serverResult = useMyChickens(needsServer ? { query: debouncedQuery, sex } : {});
+  const isServerResultCurrent = debouncedQuery === query && !serverResult.isPlaceholderData;
+
+  if (!needsServer) return cachedResult;
+  return (serverResult.isSuccess && isServerResultCurrent) || !hasCachedMatches ? serverResult : cachedResult;
+}
