@@ -1,12 +1,18 @@
 // Neither UTC nor Bangkok, so that code which depends on the phone's time zone fails.
 process.env.TZ = 'America/Chicago';
 
+// The bottom sheet's worklets exist only after Babel has transformed it, as Metro does.
+const transformIgnorePatterns = require('jest-expo/jest-preset').transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(@gorhom|'),
+);
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transformIgnorePatterns,
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
