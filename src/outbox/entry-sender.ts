@@ -29,7 +29,7 @@ export class EntrySender {
         return { message: await this.connection.sendMessage({ kind, matchId, clientId, body }) };
       }
       case 'image':
-        return { message: await this.sendImage(entry) };
+        return { message: await this.sendImage(entry).finally(() => setUploadProgress(clientId, 0)) };
     }
   }
 

@@ -23,6 +23,10 @@ export function isMessageEntry(entry: OutboxEntry): entry is MessageEntry {
   return entry.kind === 'text' || entry.kind === 'image';
 }
 
+export function selectMessageEntries(entries: OutboxEntry[], matchId: string): MessageEntry[] {
+  return entries.filter(isMessageEntry).filter((entry) => entry.matchId === matchId);
+}
+
 /** What the server returned for an entry: the stored message, or the match that a like completed. */
 export interface SendResult {
   message?: Message;

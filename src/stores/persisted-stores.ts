@@ -1,5 +1,6 @@
 import { useAnnouncedMatchesStore } from './announced-matches-store';
 import { useChickenDraftStore } from './chicken-draft-store';
+import { useChatDraftStore } from './chat-draft-store';
 import { useDiscoverFiltersStore } from './discover-filters-store';
 import { useLanguageStore } from './language-store';
 import { useLastUserStore } from './last-user-store';
@@ -12,6 +13,7 @@ import { useSwipeStore } from './swipe-store';
 const ACCOUNT_STORES = [
   useAnnouncedMatchesStore,
   useChickenDraftStore,
+  useChatDraftStore,
   useDiscoverFiltersStore,
   useLastUserStore,
   useSwipeStore,

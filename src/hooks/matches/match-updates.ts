@@ -6,7 +6,7 @@ import type { Match, MatchPage, Message } from '@/types/api';
 export const MATCH_KINDS = ['new', 'conversation'] as const;
 export type MatchKind = (typeof MATCH_KINDS)[number];
 export type MatchList = InfiniteData<MatchPage>;
-type Receipts = Partial<Pick<Match, 'otherDeliveredSequence' | 'otherReadSequence'>>;
+export type Receipts = Partial<Pick<Match, 'otherDeliveredSequence' | 'otherReadSequence'>>;
 
 export function applyReceipts(match: Match, receipts: Receipts): Match {
   return {

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/core/EmptyState';
+import { PagedList } from '@/components/core/PagedList';
+import { QueryFallback } from '@/components/core/QueryFallback';
+import { Screen } from '@/components/core/Screen';
+import { SkeletonRows } from '@/components/core/Skeleton';
+import { TabHeader } from '@/components/core/TabHeader';
+import { Text } from '@/components/core/Text';
+import { ReceivedLikesCard } from '@/components/likes/ReceivedLikesCard';
+import { NotificationsBanner } from '@/components/notifications/NotificationsBanner';
+import { useMatchList } from '@/hooks/matches/useMatchList';
+import { type PagedQuery, usePagedItems } from '@/hooks/query/usePagedQuery';
+import { useRefetchOnFocus } from '@/hooks/query/useRefetchOnFocus';
+import type { MatchPage } from '@/types/api';
+import { ConversationRow } from './ConversationRow';
+import { NewMatches } from './NewMatches';
+
+const SKELETON = <SkeletonRows className="h-[88px]" />;
+
+function NoConversations({ newMatches }: { newMatches: PagedQuery<MatchPage> }): ReactNode {
+  const { t } = useTranslation();
+  const hasNewMatches = usePagedItems(newMatches).length > 0;
+  if (!newMatches.data) return <QueryFallback query={newMatches} skeleton={SKELETON} />;
+  if (hasNewMatches) {
+    return (
+      <EmptyState mascot="hen" title={t('matches.noMessagesTitle')} message={t('matches.noMessagesHint')} />
+    );
+  }
+  return (
+    <EmptyState
+      mascot="rooster"
+      title={t('matches.emptyTitle')}
+      action={{ label: t('matches.keepSwiping'), onPress: () => router.navigate('/') }}
+    />
+  );
+}
+
+export function MatchesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const newMatches = useMatchList('new');
+  const conversations = useMatchList('conversation');
+  const matches = usePagedItems(conversations);
+  // No event reports an edited profile or a deleted chicken.
+  useRefetchOnFocus(newMatches);
+  useRefetchOnFocus(conversations);
+
+  const header = (
+    <View className="gap-3 pb-2">
+      <NotificationsBanner />
+      <ReceivedLikesCard />
+      <NewMatches query={newMatches} />
+      {matches.length > 0 && (
+        <Text variant="subheading" role="heading">
+          {t('matches.messages')}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.matches')} />}>
+      <PagedList
+        query={conversations}
+        getKey={(match) => match.id}
+        renderItem={(match) => (
+          <ConversationRow match={match} isFirst={match === matches[0]} isLast={match === matches.at(-1)} />
+        )}
+        header={header}
+        skeleton={SKELETON}
+        empty={<NoConversations newMatches={newMatches} />}
+      />
+    </Screen>
+  );
+}

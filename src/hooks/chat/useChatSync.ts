@@ -1,0 +1,51 @@
+import { useEffect, useRef } from 'react';
+import type { Match } from '@/types/api';
+import { useMatchList } from '../matches/useMatchList';
+import { useSessionServices, useSocketEvent } from '../session/session-services';
+import { useIsConnected } from '../session/useIsConnected';
+import { pruneHistories, SYNC_RETRY_DELAY_MS, syncHistory } from './history-sync';
+
+/** Downloads the chats that are listed offline, one at a time, and reports their messages as delivered. */
+export function useChatSync(): void {
+  const { connection } = useSessionServices();
+  const isConnected = useIsConnected();
+  const matches = useMatchList('conversation').data?.pages[0]?.items;
+  const reportedSequences = useRef(new Map<string, number>());
+  // New matches open offline too, even if the Matches tab was never shown.
+  useMatchList('new');
+
+  // A receipt that was emitted just before the disconnect may be lost.
+  useSocketEvent('disconnect', () => reportedSequences.current.clear());
+
+  useEffect(() => {
+    if (!isConnected || !matches) return;
+    let isCancelled = false;
+    let retryTimer: ReturnType<typeof setTimeout>;
+
+    function reportDelivery({ id: matchId, lastMessage, lastSequence, unreadCount }: Match): void {
+      if (!lastMessage || unreadCount === 0 || reportedSequences.current.get(matchId) === lastSequence)
+        return;
+      reportedSequences.current.set(matchId, lastSequence);
+      connection.emitEvent('message:delivered', { matchId, messageId: lastMessage.id });
+    }
+
+    async function syncChats(pendingMatches: Match[]): Promise<void> {
+      const failedMatches: Match[] = [];
+      for (const match of pendingMatches) {
+        const isSynced = await syncHistory(match);
+        if (isCancelled) return;
+        if (isSynced) reportDelivery(match);
+        else failedMatches.push(match);
+      }
+      if (failedMatches.length > 0)
+        retryTimer = setTimeout(() => syncChats(failedMatches), SYNC_RETRY_DELAY_MS);
+    }
+
+    pruneHistories(matches);
+    void syncChats(matches);
+    return () => {
+      isCancelled = true;
+      clearTimeout(retryTimer);
+    };
+  }, [connection, isConnected, matches]);
+}
