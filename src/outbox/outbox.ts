@@ -18,6 +18,8 @@ export class Outbox {
   private lastStorageOperation: Promise<void>;
   private isRunning = false;
   private isFlushing = false;
+  /** Set by a flush during an attempt, such as on reconnect. If that attempt fails, the next has no backoff. */
+  private isFlushRequested = false;
   private failureCount = 0;
   private isRateLimited = false;
   private retryTimer?: ReturnType<typeof setTimeout>;
@@ -30,7 +32,8 @@ export class Outbox {
       .loadEntries()
       .then((storedEntries) =>
         this.store.setState(({ entries }) => ({ entries: [...storedEntries, ...entries] })),
-      );
+      )
+      .catch((error: unknown) => console.warn('Loading the outbox failed', error));
   }
 
   start(): void {
@@ -68,6 +71,7 @@ export class Outbox {
 
   /** Sends now instead of at the next retry, unless the server has asked for a delay. */
   async flushEntries(): Promise<void> {
+    this.isFlushRequested = true;
     if (this.isFlushing || this.isRateLimited) return;
     this.isFlushing = true;
     clearTimeout(this.retryTimer);
@@ -91,6 +95,9 @@ export class Outbox {
   /** Rejects if the entry has to be sent again. */
   private async processEntry(entry: OutboxEntry): Promise<void> {
     await this.lastStorageOperation;
+    // During that write, the user may have signed out or deleted the entry.
+    if (entry !== this.findNextEntry()) return;
+    this.isFlushRequested = false;
     let result: SendResult;
     try {
       result = await this.sendEntry(entry);
@@ -108,7 +115,8 @@ export class Outbox {
   private scheduleRetry(retryAfterSec: number | undefined): void {
     if (!this.isRunning) return;
     const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
-    const delayMs = retryAfterSec ? retryAfterSec * 1000 : backoffMs * (0.5 + Math.random() / 2);
+    const retryDelayMs = this.isFlushRequested ? 0 : backoffMs * (0.5 + Math.random() / 2);
+    const delayMs = retryAfterSec ? retryAfterSec * 1000 : retryDelayMs;
     this.failureCount += 1;
     this.isRateLimited = Boolean(retryAfterSec);
     this.retryTimer = setTimeout(() => {
