@@ -14,7 +14,8 @@ let connection;
 let sender;
 let handleSend;
 
-const waitUntilConnected = () => waitFor(() => expect(connection.isConnected()).toBe(true), { timeout: 20_000 });
+const waitUntilConnected = () =>
+  waitFor(() => expect(connection.isConnected()).toBe(true), { timeout: 20_000 });
 
 beforeEach(async () => {
   startTestSession();
@@ -30,7 +31,10 @@ afterEach(() => connection.close());
 
 it('does not buffer a message while the socket is disconnected', async () => {
   connection.close();
-  await expect(sender.sendEntry(textEntry)).rejects.toMatchObject({ code: 'network_error', isRetryable: true });
+  await expect(sender.sendEntry(textEntry)).rejects.toMatchObject({
+    code: 'network_error',
+    isRetryable: true,
+  });
 
   connection.open();
   await waitUntilConnected();

@@ -41,7 +41,9 @@ class Simulation {
 
   async enqueueText(body) {
     let isStored = false;
-    void this.outbox.enqueueOperation({ kind: 'text', matchId: 'match-1', body }).then(() => (isStored = true));
+    void this.outbox
+      .enqueueOperation({ kind: 'text', matchId: 'match-1', body })
+      .then(() => (isStored = true));
     while (!isStored) await jest.advanceTimersByTimeAsync(STORAGE_LATENCY_MS);
   }
 
@@ -63,35 +65,41 @@ class Simulation {
 const stepArbitrary = fc.oneof(
   { weight: 4, arbitrary: fc.record({ outcome: fc.constantFrom('accepted', 'accepted', 'rejected') }) },
   { weight: 2, arbitrary: fc.record({ isConnected: fc.boolean() }) },
-  { weight: 2, arbitrary: fc.record({ fault: fc.constantFrom('lostAcknowledgement', 'serverError', 'rateLimit') }) },
+  {
+    weight: 2,
+    arbitrary: fc.record({ fault: fc.constantFrom('lostAcknowledgement', 'serverError', 'rateLimit') }),
+  },
   { weight: 3, arbitrary: fc.record({ delayMs: fc.oneof(fc.nat(120), fc.nat(5000)) }) },
   { weight: 1, arbitrary: fc.constant({ isRestart: true }) },
 );
 
 it('delivers every accepted message once and in order, and keeps every rejected one', async () => {
   jest.useFakeTimers();
-  const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 40, size: 'max' }), async (steps) => {
-    const simulation = new Simulation();
-    const expectedBodies = { accepted: [], rejected: [] };
-    simulation.restartApp();
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
+    async (steps) => {
+      const simulation = new Simulation();
+      const expectedBodies = { accepted: [], rejected: [] };
+      simulation.restartApp();
 
-    for (const [index, step] of steps.entries()) {
-      if ('outcome' in step) {
-        expectedBodies[step.outcome].push(`${step.outcome} ${index}`);
-        await simulation.enqueueText(`${step.outcome} ${index}`);
+      for (const [index, step] of steps.entries()) {
+        if ('outcome' in step) {
+          expectedBodies[step.outcome].push(`${step.outcome} ${index}`);
+          await simulation.enqueueText(`${step.outcome} ${index}`);
+        }
+        if ('isConnected' in step) simulation.setConnected(step.isConnected);
+        if ('fault' in step) simulation.pendingFaults.push(step.fault);
+        if ('delayMs' in step) await jest.advanceTimersByTimeAsync(step.delayMs);
+        if ('isRestart' in step) simulation.restartApp();
       }
-      if ('isConnected' in step) simulation.setConnected(step.isConnected);
-      if ('fault' in step) simulation.pendingFaults.push(step.fault);
-      if ('delayMs' in step) await jest.advanceTimersByTimeAsync(step.delayMs);
-      if ('isRestart' in step) simulation.restartApp();
-    }
-    // No flush follows, so the outbox has to recover by its own retries.
-    simulation.isConnected = true;
-    await jest.runAllTimersAsync();
+      // No flush follows, so the outbox has to recover by its own retries.
+      simulation.isConnected = true;
+      await jest.runAllTimersAsync();
 
-    expect([...simulation.serverBodies.values()]).toEqual(expectedBodies.accepted);
-    expect(JSON.parse(simulation.storedJson).map((entry) => entry.body)).toEqual(expectedBodies.rejected);
-  });
+      expect([...simulation.serverBodies.values()]).toEqual(expectedBodies.accepted);
+      expect(JSON.parse(simulation.storedJson).map((entry) => entry.body)).toEqual(expectedBodies.rejected);
+    },
+  );
 
   await fc.assert(property, { seed: SEED, numRuns: 150 });
 });
