@@ -10,8 +10,11 @@ const YEAR_RANGE_MESSAGE = 'Expected a Gregorian year from 1900 to 2999';
 /** A calendar date, `YYYY-MM-DD`. */
 export const dateSchema = z.iso.date().refine(isYearSupported, YEAR_RANGE_MESSAGE);
 
+/** ISO 8601 allows any number of fractional digits; PostgreSQL's parser does not. This fits nanoseconds. */
+const MAX_TIMESTAMP_LENGTH = 35;
+
 /** An instant with `Z` or an offset. */
-export const timestampSchema = z.iso.datetime({ offset: true }).refine(isYearSupported, YEAR_RANGE_MESSAGE);
+export const timestampSchema = z.iso.datetime({ offset: true }).max(MAX_TIMESTAMP_LENGTH).refine(isYearSupported, YEAR_RANGE_MESSAGE);
 
 /** Trimmed text that a user typed. Lengths count code points, as the app's forms do. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {

@@ -66,6 +66,13 @@ it.each([
   await scenario.user.patch('/me/settings').set('Content-Type', contentType).send(body).expect(400);
 });
 
+it('answers 400 to a cursor whose timestamp has 200 fractional digits', async () => {
+  const sortKey = [`2026-01-01T00:00:00.${'9'.repeat(200)}Z`, scenario.hen.id];
+  const cursor = Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+
+  await scenario.user.get('/discover', { cursor }).expect(400);
+});
+
 it('answers 400 to a path with a malformed escape sequence', async () => {
   await scenario.user.get('/chickens/%E0%B8').expect(400);
 });
