@@ -14,7 +14,10 @@ export const dateSchema = z.iso.date().refine(isYearSupported, YEAR_RANGE_MESSAG
 const MAX_TIMESTAMP_LENGTH = 35;
 
 /** An instant with `Z` or an offset. */
-export const timestampSchema = z.iso.datetime({ offset: true }).max(MAX_TIMESTAMP_LENGTH).refine(isYearSupported, YEAR_RANGE_MESSAGE);
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .max(MAX_TIMESTAMP_LENGTH)
+  .refine(isYearSupported, YEAR_RANGE_MESSAGE);
 
 /** Trimmed text that a user typed. Lengths count code points, as the app's forms do. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {

@@ -25,7 +25,10 @@ function describeClientError(error: Error): string {
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof Error && getHttpStatus(error) < 500) {
-    return new ApiError(CODE_BY_CLIENT_ERROR_STATUS[getHttpStatus(error)] ?? 'bad_request', describeClientError(error));
+    return new ApiError(
+      CODE_BY_CLIENT_ERROR_STATUS[getHttpStatus(error)] ?? 'bad_request',
+      describeClientError(error),
+    );
   }
   logger.error(error);
   return new ApiError('internal_error', 'Internal server error');
