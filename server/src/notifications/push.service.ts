@@ -37,12 +37,12 @@ export class PushService {
     const user = await this.manager.findOneBy(User, { id: userId, status: 'active' });
     if (!user || !isChannelEnabled(user, channel)) return;
 
-    const { title, body, path } = buildContent(user.language);
+    const { title, body, ...data } = buildContent(user.language);
     const payload = {
       title: truncateText(title, TITLE_MAX_LENGTH),
       body: truncateText(body, BODY_MAX_LENGTH),
       channel,
-      path,
+      ...data,
     };
     const deviceTokens = await this.findDeviceTokens(userId);
     await Promise.all(

@@ -29,7 +29,7 @@ export class GorushPushSender implements PushSender {
 
   private buildNotification(
     { token, platform }: PushToken,
-    { title, body, channel, path }: PushPayload,
+    { title, body, channel, path, kind }: PushPayload,
   ): object {
     const common = {
       tokens: [token],
@@ -39,7 +39,7 @@ export class GorushPushSender implements PushSender {
       priority: 'high',
     };
     if (platform === 'android') {
-      return { ...common, android: { notification: { channel_id: channel } }, data: { path } };
+      return { ...common, android: { notification: { channel_id: channel } }, data: { path, kind } };
     }
     return {
       ...common,
@@ -48,7 +48,7 @@ export class GorushPushSender implements PushSender {
       sound: 'default',
       'thread-id': path,
       // On iOS, expo-notifications exposes only the custom key `body` as the notification's data.
-      data: { body: { path } },
+      data: { body: { path, kind } },
     };
   }
 }

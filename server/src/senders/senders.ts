@@ -34,6 +34,8 @@ export interface PushPayload {
   channel: NotificationChannel;
   /** The app route that a tap opens, for example `/chat/<matchId>`. */
   path: string;
+  /** The app hides a chat's push in the foreground, where a socket event announces it, unless it is a reminder. */
+  kind?: 'reminder';
 }
 
 export interface PushSender {

@@ -47,7 +47,7 @@ export class ViewingsWorker implements OnModuleInit {
     // After downtime, a job can run later than the start of its viewing.
     if (!viewing || viewing.startsAt <= new Date()) return;
     await this.sendToMember(viewing.matchId, recipientId, (otherUserName, language) =>
-      buildReminderPush({ ...viewing, leadHours, otherUserName }, language),
+      ({ ...buildReminderPush({ ...viewing, leadHours, otherUserName }, language), kind: 'reminder' }),
     );
   }
 

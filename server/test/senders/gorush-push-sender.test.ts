@@ -7,8 +7,8 @@ const PAYLOAD = { title: 'ไร่สุข', body: 'สวัสดี 🐓', 
 const startGorush = (overrides = {}) =>
   startHttpGateway(createJsonResponder({ success: 'ok', counts: 1, logs: [], ...overrides }));
 
-const sendPush = (gatewayOptions, platform = 'ios') =>
-  new GorushPushSender(gatewayOptions, 'com.example.app').send({ token: 'device-1', platform }, PAYLOAD);
+const sendPush = (gatewayOptions, platform = 'ios', payload = PAYLOAD) =>
+  new GorushPushSender(gatewayOptions, 'com.example.app').send({ token: 'device-1', platform }, payload);
 
 describe('GorushPushSender', () => {
   const commonFields = { tokens: ['device-1'], title: 'ไร่สุข', message: 'สวัสดี 🐓', priority: 'high' };
@@ -44,6 +44,17 @@ describe('GorushPushSender', () => {
         data: { body: { path: '/chat/1' } },
       },
     ]);
+  });
+
+  it.each([
+    ['android', { path: '/chat/1', kind: 'reminder' }],
+    ['ios', { body: { path: '/chat/1', kind: 'reminder' } }],
+  ])('sends the kind beside the path to %s', async (platform, expectedData) => {
+    const { url, requests } = await startGorush();
+
+    await sendPush({ url }, platform, { ...PAYLOAD, kind: 'reminder' });
+
+    expect(requests[0].body.notifications[0].data).toEqual(expectedData);
   });
 
   it('throws the failure in a 200 response, without the device token', async () => {

@@ -93,6 +93,15 @@ describe('reminder push', () => {
     expect(getPushTitles(app, token).sort()).toEqual([ONE_HOUR_TITLE, ONE_DAY_TITLE]);
   });
 
+  it('has the kind reminder', async () => {
+    const { userA } = await createAcceptedViewing(app);
+    const token = await registerTokenAfterSetup(userA);
+
+    await runJobs(app, pushViewingReminderJob.name);
+
+    expect(getPushes(app, token).map((push) => push.kind)).toEqual(['reminder', 'reminder']);
+  });
+
   it('is skipped if its time had passed at acceptance', async () => {
     const { userA } = await createAcceptedViewing(app, { startsAt: addHoursToNow(5) });
     const token = await registerTokenAfterSetup(userA);
