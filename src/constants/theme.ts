@@ -57,6 +57,18 @@ export const DARK_COLORS: ThemeColors = {
 /** White text has a contrast of 4.5 or more only up to the middle stop. */
 export const BRAND_GRADIENT = ['#C22F10', '#D63C1A', '#FF6B4A'] as const;
 
+/** The backgrounds of the icon tiles in settings, in both themes. */
+export const TILE_COLORS = {
+  coral: '#F2552F',
+  blue: '#3B82F6',
+  green: '#16A34A',
+  amber: '#D97706',
+  violet: '#8B5CF6',
+  teal: '#0891B2',
+  gray: '#6B7280',
+  red: '#DC2626',
+};
+
 export const FONTS = {
   heading: 'Mitr_500Medium',
   body: 'NotoSansThaiLooped_400Regular',

@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
+import { getDevice } from '@/device/device';
 import { useAccount, useUserId } from '@/hooks/account/useAccount';
 import { useChickenLinkAfterSignIn } from '@/hooks/share/useChickenLinkAfterSignIn';
+import { useOptimisticProfile } from '@/hooks/account/useSettings';
 import { useAppConfig } from '@/hooks/useCatalog';
 import { selectLanguage } from '@/stores/language-store';
 import { StartupScreen } from './StartupScreen';
@@ -13,11 +15,17 @@ export function RootNavigator(): ReactNode {
   const appConfig = useAppConfig();
   const profile = isSignedIn ? account.data?.profile : undefined;
   useChickenLinkAfterSignIn();
+  const isSuspended = profile?.status === 'hidden';
 
-  const language = profile?.language;
+  const language = useOptimisticProfile()?.language;
   useEffect(() => {
-    if (language) selectLanguage(language);
-  }, [language]);
+    if (isSignedIn && language) selectLanguage(language);
+  }, [isSignedIn, language]);
+
+  // Here and not in sign-out, because the server can also end the session or suspend the user.
+  useEffect(() => {
+    if (!isSignedIn || isSuspended) void getDevice().notifications.clearNotifications();
+  }, [isSignedIn, isSuspended]);
 
   if (isSignedIn && !account.data) return <StartupScreen query={account} />;
   if (isSignedIn && !appConfig.data) return <StartupScreen query={appConfig} />;
@@ -33,6 +41,12 @@ export function RootNavigator(): ReactNode {
       </Stack.Protected>
       <Stack.Protected guard={profile === null}>
         <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={isSuspended}>
+        <Stack.Screen name="suspended" />
+      </Stack.Protected>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="delete-account" />
       </Stack.Protected>
     </Stack>
   );

@@ -20,7 +20,7 @@ interface ViewingActionsProps {
 
 export function ViewingActions({ viewing, state, otherUserName }: ViewingActionsProps): ReactNode {
   const { t } = useTranslation();
-  const answerViewing = useAnswerViewing(viewing.id);
+  const answerViewing = useAnswerViewing(viewing);
 
   async function sendAnswer(answer: ViewingAnswer): Promise<void> {
     if (answer === 'cancel') {

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { getDevice } from '@/device/device';
 import { createOutboxStorage } from '@/outbox/outbox-storage';
 import { resetAccountStores } from '@/stores/persisted-stores';
@@ -11,11 +12,12 @@ export function clearAccountState(): void {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== queryKeys.appConfig[0] });
 }
 
-/** Ends the session and removes the account's data from the phone, the outbox included. */
+/** Ends the session and removes the account's data from the phone, the outbox and cached photos included. */
 export async function removeAccountFromPhone(): Promise<void> {
   const session = getSession();
   endSession();
   clearAccountState();
   if (session) await createOutboxStorage(session.userId).saveEntries([]);
-  await getDevice().files.deleteAllStoredFiles();
+  const { files, downloads } = getDevice();
+  await Promise.all([files.deleteAllStoredFiles(), downloads.deleteArchives(), Image.clearDiskCache()]);
 }

@@ -1,0 +1,1 @@
+export { ViewingProposalScreen as default } from '@/components/viewings/ViewingProposalScreen';

@@ -1,0 +1,1 @@
+export { IdentifierScreen as default } from '@/components/settings/IdentifierScreen';

@@ -1,0 +1,1 @@
+export { VerifyIdentifierScreen as default } from '@/components/settings/VerifyIdentifierScreen';
