@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { ChatEffects } from '@/components/chat/ChatEffects';
 import { MatchModalHost } from '@/components/match-modal/MatchModalHost';
+import { useNotifications } from '@/hooks/notifications/useNotifications';
 
 /** Runs the subscriptions that last for the whole session, whichever screen is open. */
 export function SessionEffects(): ReactNode {
+  useNotifications();
   return (
     <>
       <ChatEffects />
