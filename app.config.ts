@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // Without Firebase's file the app has no FCM token, and schedules local reminders instead.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // A restored backup would hold the outbox and the cache without the keystore's tokens.
     allowBackup: false,
     adaptiveIcon: {

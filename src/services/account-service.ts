@@ -1,4 +1,11 @@
-import type { Account, Profile, RequestCodeRequest, SaveProfileRequest, UpdateSettingsRequest, VerifyCodeRequest } from '@/types/api';
+import type {
+  Account,
+  Profile,
+  RequestCodeRequest,
+  SaveProfileRequest,
+  UpdateSettingsRequest,
+  VerifyCodeRequest,
+} from '@/types/api';
 import { httpClient } from './http-client';
 
 export function getAccount(): Promise<Account> {

@@ -8,7 +8,11 @@ export function downloadAccountData(fileName: string): Promise<string> {
   return sendWithAccessToken(async (headers) => {
     try {
       const url = toAbsoluteUrl('/me/export');
-      const { status, fileUri, errorBody } = await getDevice().downloads.downloadArchive({ url, headers, fileName });
+      const { status, fileUri, errorBody } = await getDevice().downloads.downloadArchive({
+        url,
+        headers,
+        fileName,
+      });
       if (errorBody !== undefined) throw ApiError.fromResponse(status, JSON.parse(errorBody));
       return fileUri;
     } catch (error) {

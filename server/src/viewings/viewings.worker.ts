@@ -46,9 +46,10 @@ export class ViewingsWorker implements OnModuleInit {
     const viewing = await this.manager.findOneBy(Viewing, { id: viewingId, status: 'accepted' });
     // After downtime, a job can run later than the start of its viewing.
     if (!viewing || viewing.startsAt <= new Date()) return;
-    await this.sendToMember(viewing.matchId, recipientId, (otherUserName, language) =>
-      ({ ...buildReminderPush({ ...viewing, leadHours, otherUserName }, language), kind: 'reminder' }),
-    );
+    await this.sendToMember(viewing.matchId, recipientId, (otherUserName, language) => ({
+      ...buildReminderPush({ ...viewing, leadHours, otherUserName }, language),
+      kind: 'reminder',
+    }));
   }
 
   private async sendToMember(

@@ -41,7 +41,13 @@ export function SignOutRow({ unsentMessageCount = 0 }: { unsentMessageCount?: nu
   }
 
   return (
-    <SettingsRow icon={LogOut} color="gray" label={t('settings.signOut')} isLoading={signOut.isPending} onPress={confirmSignOut} />
+    <SettingsRow
+      icon={LogOut}
+      color="gray"
+      label={t('settings.signOut')}
+      isLoading={signOut.isPending}
+      onPress={confirmSignOut}
+    />
   );
 }
 

@@ -18,8 +18,15 @@ export function AccountSettings({ profile }: { profile: Profile }): ReactNode {
   const blockedUserCount = useBlockedUsers().data?.pages[0]?.totalCount;
   return (
     <SettingsSection title={t('settings.account')}>
-      <SettingsRow icon={House} color="coral" label={t('settings.publicPage')} onPress={() => router.push(`/user/${profile.id}`)} />
-      {signInMethods?.map((method) => <IdentifierRow key={method} method={method} />)}
+      <SettingsRow
+        icon={House}
+        color="coral"
+        label={t('settings.publicPage')}
+        onPress={() => router.push(`/user/${profile.id}`)}
+      />
+      {signInMethods?.map((method) => (
+        <IdentifierRow key={method} method={method} />
+      ))}
       <LanguageRow selectedLanguage={profile.language} />
       <SettingsRow
         icon={Ban}

@@ -31,7 +31,13 @@ function BlockedUserRow({ user }: { user: UserSummary }): ReactNode {
           {getProvinceName(user.province)}
         </Text>
       </View>
-      <Button label={t('blocks.unblock')} variant="secondary" size="small" isLoading={isPending} onPress={() => unblockUser(user)} />
+      <Button
+        label={t('blocks.unblock')}
+        variant="secondary"
+        size="small"
+        isLoading={isPending}
+        onPress={() => unblockUser(user)}
+      />
     </Card>
   );
 }

@@ -54,7 +54,12 @@ export function DeleteAccountScreen(): ReactNode {
         </SettingsSection>
       </ScrollContainer>
       <ScreenFooter>
-        <Button label={t('settings.deletion.title')} variant="danger" isLoading={deleteAccount.isPending} onPress={confirmDeletion} />
+        <Button
+          label={t('settings.deletion.title')}
+          variant="danger"
+          isLoading={deleteAccount.isPending}
+          onPress={confirmDeletion}
+        />
       </ScreenFooter>
     </Screen>
   );

@@ -14,8 +14,18 @@ export function HelpSettings(): ReactNode {
   return (
     <SettingsSection title={t('settings.help')}>
       {appConfig && <SupportRow email={appConfig.supportEmail} />}
-      <SettingsRow icon={BookOpen} color="amber" label={t('auth.communityRules')} onPress={() => router.push('/legal/rules')} />
-      <SettingsRow icon={ShieldCheck} color="green" label={t('auth.privacyNotice')} onPress={() => router.push('/legal/privacy')} />
+      <SettingsRow
+        icon={BookOpen}
+        color="amber"
+        label={t('auth.communityRules')}
+        onPress={() => router.push('/legal/rules')}
+      />
+      <SettingsRow
+        icon={ShieldCheck}
+        color="green"
+        label={t('auth.privacyNotice')}
+        onPress={() => router.push('/legal/privacy')}
+      />
     </SettingsSection>
   );
 }

@@ -11,7 +11,10 @@ export interface IconTileProps {
 
 export function IconTile({ icon, color }: IconTileProps): ReactNode {
   return (
-    <View className="h-8 w-8 items-center justify-center rounded-[10px]" style={{ backgroundColor: TILE_COLORS[color] }}>
+    <View
+      className="h-8 w-8 items-center justify-center rounded-[10px]"
+      style={{ backgroundColor: TILE_COLORS[color] }}
+    >
       <Icon icon={icon} color="onPhoto" size={18} />
     </View>
   );

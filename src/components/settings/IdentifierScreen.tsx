@@ -32,8 +32,12 @@ export function IdentifierScreen(): ReactNode {
 
   return (
     <FormScreen
-      header={<ScreenHeader title={t(`settings.identifier.${currentIdentifier ? 'change' : 'add'}.${method}`)} />}
-      footer={<Button label={t('auth.sendCode')} isLoading={requestCode.isPending} onPress={submitIdentifier} />}
+      header={
+        <ScreenHeader title={t(`settings.identifier.${currentIdentifier ? 'change' : 'add'}.${method}`)} />
+      }
+      footer={
+        <Button label={t('auth.sendCode')} isLoading={requestCode.isPending} onPress={submitIdentifier} />
+      }
     >
       {currentIdentifier !== undefined && (
         <View className="rounded-card bg-tint px-4 py-3">

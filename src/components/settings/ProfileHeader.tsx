@@ -27,7 +27,13 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
           <Avatar user={profile} size={68} />
         </View>
         <View className="flex-1 items-start">
-          <Text variant="heading" color="onPhoto" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="heading"
+            color="onPhoto"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+          >
             {profile.displayName}
           </Text>
           <View className="max-w-full flex-row items-center gap-1 rounded-full bg-black/25 px-2">

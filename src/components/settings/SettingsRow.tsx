@@ -16,7 +16,14 @@ interface SettingsRowProps extends IconTileProps {
   onPress: () => void;
 }
 
-export function SettingsRow({ label, value, isDestructive, isLoading, onPress, ...tile }: SettingsRowProps): ReactNode {
+export function SettingsRow({
+  label,
+  value,
+  isDestructive,
+  isLoading,
+  onPress,
+  ...tile
+}: SettingsRowProps): ReactNode {
   const colors = useThemeColors();
   return (
     <Touchable
@@ -35,7 +42,11 @@ export function SettingsRow({ label, value, isDestructive, isLoading, onPress, .
           </Text>
         )}
       </View>
-      {isLoading ? <ActivityIndicator color={colors.primary} /> : <Icon icon={ChevronRight} color="muted" size={20} />}
+      {isLoading ? (
+        <ActivityIndicator color={colors.primary} />
+      ) : (
+        <Icon icon={ChevronRight} color="muted" size={20} />
+      )}
     </Touchable>
   );
 }

@@ -19,5 +19,13 @@ export function SupportRow({ email }: { email: string }): ReactNode {
     }
   }
 
-  return <SettingsRow icon={LifeBuoy} color="blue" label={t('settings.support')} value={email} onPress={contactSupport} />;
+  return (
+    <SettingsRow
+      icon={LifeBuoy}
+      color="blue"
+      label={t('settings.support')}
+      value={email}
+      onPress={contactSupport}
+    />
+  );
 }

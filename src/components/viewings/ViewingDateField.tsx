@@ -30,7 +30,10 @@ function DateTile({ caption, date, isSelected, onPress }: DateTileProps): ReactN
       aria-checked={isSelected}
       aria-label={date ? `${caption}, ${formatDate(date)}` : caption}
       onPress={onPress}
-      className={clsx('flex-1 items-center rounded-field pb-1.5 pt-2', isSelected ? 'bg-primary' : 'bg-field')}
+      className={clsx(
+        'flex-1 items-center rounded-field pb-1.5 pt-2',
+        isSelected ? 'bg-primary' : 'bg-field',
+      )}
     >
       <Text variant="caption" color={color} numberOfLines={1}>
         {caption}
@@ -48,7 +51,13 @@ function DateTile({ caption, date, isSelected, onPress }: DateTileProps): ReactN
   );
 }
 
-export function ViewingDateField({ value, onChange }: { value: string; onChange: (date: string) => void }): ReactNode {
+export function ViewingDateField({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (date: string) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const picker = useDisclosure();
   const { DateTimePicker } = getDevice();
@@ -57,7 +66,10 @@ export function ViewingDateField({ value, onChange }: { value: string; onChange:
   const isOtherDate = !suggestedDates.includes(value);
 
   return (
-    <Field label={t('viewings.form.date')} hint={isOtherDate ? formatDate(value, 'dddd D MMMM YYYY') : undefined}>
+    <Field
+      label={t('viewings.form.date')}
+      hint={isOtherDate ? formatDate(value, 'dddd D MMMM YYYY') : undefined}
+    >
       <View role="radiogroup" className="flex-row gap-2">
         {suggestedDates.map((date) => (
           <DateTile

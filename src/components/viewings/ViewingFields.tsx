@@ -15,7 +15,8 @@ export function ViewingFields({ control }: { control: Control<ViewingValues> }):
   const date = useController({ control, name: 'date', rules: { deps: 'time' } });
   const time = useController({ control, name: 'time' });
   const pin = parseMapPin(useWatch({ control, name: 'pin' }));
-  const pinHint = pin && ('mapUrl' in pin ? t('viewings.form.pinLink') : t('viewings.form.pinCoordinates', { ...pin }));
+  const pinHint =
+    pin && ('mapUrl' in pin ? t('viewings.form.pinLink') : t('viewings.form.pinCoordinates', { ...pin }));
 
   return (
     <>

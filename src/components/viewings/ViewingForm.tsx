@@ -59,7 +59,9 @@ export function ViewingForm({ header, match, supersededViewing }: ViewingFormPro
     <FormScreen
       header={header}
       offlineMessage={t('viewings.form.offline')}
-      footer={<Button label={t('viewings.form.send')} isLoading={proposeViewing.isPending} onPress={submitForm} />}
+      footer={
+        <Button label={t('viewings.form.send')} isLoading={proposeViewing.isPending} onPress={submitForm} />
+      }
     >
       {match.otherUser && (
         <View className="flex-row items-center gap-3 rounded-card bg-tint p-3">

@@ -29,7 +29,10 @@ export function buildViewingSchema(): z.ZodType<ViewingValues, ViewingValues> {
       date: z.string(),
       time: z.string(),
       placeName: buildTextSchema(LIMITS.placeNameMaxLength).min(1, i18n.t('viewings.form.placeRequired')),
-      pin: z.string().trim().refine((pin) => pin === '' || parseMapPin(pin), getErrorCodeMessage('map_url_not_allowed')),
+      pin: z
+        .string()
+        .trim()
+        .refine((pin) => pin === '' || parseMapPin(pin), getErrorCodeMessage('map_url_not_allowed')),
       note: buildTextSchema(LIMITS.noteMaxLength),
     })
     .refine((values) => getLeadHours(values) >= LIMITS.viewingMinLeadHours, {

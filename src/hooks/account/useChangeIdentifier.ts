@@ -11,7 +11,9 @@ export function useRequestIdentifierCode(): UseMutationResult<void, Error, strin
   });
 }
 
-export function useVerifyIdentifierCode(onVerified: () => void): UseMutationResult<Account, Error, VerifyCodeRequest> {
+export function useVerifyIdentifierCode(
+  onVerified: () => void,
+): UseMutationResult<Account, Error, VerifyCodeRequest> {
   return useMutation({
     mutationFn: verifyIdentifierCode,
     meta: { isErrorShownByCaller: true },

@@ -14,7 +14,11 @@ const describeViewing = (viewing: Viewing): string => `${formatViewingTime(viewi
 
 const fetchMatch = (matchId: string): Promise<Match | undefined> => getMatch(matchId).catch(() => undefined);
 
-function showChatBanner(match: Match | undefined, buildTitle: (otherUserName: string) => string, body: string): void {
+function showChatBanner(
+  match: Match | undefined,
+  buildTitle: (otherUserName: string) => string,
+  body: string,
+): void {
   if (!match?.otherUser || match.isReadOnly) return;
   const title = buildTitle(match.otherUser.displayName);
   showBanner({ title, body, onPress: () => router.navigate(`/chat/${match.id}`) });
@@ -25,7 +29,8 @@ export function useChatBanners(): void {
   const { t } = useTranslation();
   const profile = useAccount().data?.profile;
   const isInForeground = useIsInForeground();
-  const shouldAnnounce = (matchId: string): boolean => isInForeground && useOpenChatStore.getState().matchId !== matchId;
+  const shouldAnnounce = (matchId: string): boolean =>
+    isInForeground && useOpenChatStore.getState().matchId !== matchId;
 
   useSocketEvent('message:new', async ({ matchId, senderId, body, viewing }) => {
     const isEnabled = viewing ? profile?.notifyViewings : profile?.notifyMessages;

@@ -21,7 +21,9 @@ export function useNotifications(): void {
   useChatBanners();
 
   useEffect(() => {
-    void getDevice().notifications.configurePresentation(t('notifications.channels', { returnObjects: true }));
+    void getDevice().notifications.configurePresentation(
+      t('notifications.channels', { returnObjects: true }),
+    );
   }, [t]);
 
   useEffect(() => getDevice().notifications.addTapListener((path) => router.navigate(path)), []);

@@ -30,7 +30,8 @@ export function usePushRegistration(hasPermission: boolean): PushStatus {
   });
 
   useEffect(
-    () => getDevice().notifications.addTokenListener((token) => queryClient.setQueryData(TOKEN_QUERY_KEY, token)),
+    () =>
+      getDevice().notifications.addTokenListener((token) => queryClient.setQueryData(TOKEN_QUERY_KEY, token)),
     [],
   );
 

@@ -24,7 +24,8 @@ export const settings = {
     change: { phone: 'Change phone number', email: 'Change e-mail address' },
     current: 'You now sign in with',
     addHint: 'With both a number and an e-mail address, you can still sign in if you lose one of them.',
-    changeHint: 'We’ll send a code to the new one. Once you confirm it, the old one no longer opens this account.',
+    changeHint:
+      'We’ll send a code to the new one. Once you confirm it, the old one no longer opens this account.',
   },
   deletion: {
     open: 'Delete my account and data',
