@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ChatEffects } from '@/components/chat/ChatEffects';
+import { LikesEffects } from '@/components/likes/LikesEffects';
 import { MatchModalHost } from '@/components/match-modal/MatchModalHost';
 import { useNotifications } from '@/hooks/notifications/useNotifications';
 
@@ -9,6 +10,7 @@ export function SessionEffects(): ReactNode {
   return (
     <>
       <ChatEffects />
+      <LikesEffects />
       <MatchModalHost />
     </>
   );
