@@ -14,6 +14,8 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transformIgnorePatterns,
     moduleNameMapper: {
+      // Metro's entry. The worklets of the CommonJS build capture, and so load, every export of react-native.
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
   };
