@@ -3,6 +3,7 @@ import { z } from 'zod';
 const settingsSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+    DATABASE_TIMEOUT_MS: z.coerce.number().int().min(1000).max(600_000).default(15_000),
     JWT_SECRET: z.string().min(32),
     PUBLIC_URL: z.url({ protocol: /^https?$/ }),
     SUPPORT_EMAIL: z.email(),

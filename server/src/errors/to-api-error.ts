@@ -1,5 +1,6 @@
 import { HttpException, Logger } from '@nestjs/common';
 import { MAX_PAYLOAD_BYTES } from '../common/limits.js';
+import { isDatabaseUnavailable } from '../database/is-database-unavailable.js';
 import { ApiError, type ErrorCode } from './api-error.js';
 
 const logger = new Logger('UnhandledError');
@@ -31,5 +32,7 @@ export function toApiError(error: unknown): ApiError {
     );
   }
   logger.error(error);
-  return new ApiError('internal_error', 'Internal server error');
+  return error instanceof Error && isDatabaseUnavailable(error)
+    ? new ApiError('service_unavailable', 'The database is unavailable')
+    : new ApiError('internal_error', 'Internal server error');
 }
