@@ -34,6 +34,6 @@ export async function createApp(
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.useBodyParser('json', { limit: MAX_PAYLOAD_BYTES, type: (request) => hasJsonBody(request as Request) });
   app.getHttpServer().requestTimeout = UPLOAD_TIMEOUT_MS;
-  app.useWebSocketAdapter(new PostgresIoAdapter(app, options.settings.DATABASE_URL));
+  app.useWebSocketAdapter(new PostgresIoAdapter(app, options.settings));
   return app;
 }
