@@ -2,6 +2,7 @@ import { generateRandomCode } from './auth/generate-random-code.js';
 import { exitWithError } from './common/exit-with-error.js';
 import { parseSettings } from './config/settings.js';
 import { createApp } from './create-app.js';
+import { assertDatabaseMigrated } from './database/assert-database-migrated.js';
 import { connectClient } from './database/connect-client.js';
 import { createLogger } from './logging/create-logger.js';
 import { buildRateLimits } from './rate-limits/rate-limits.js';
@@ -11,6 +12,7 @@ async function startServer(): Promise<void> {
   const settings = parseSettings(process.env);
   const client = await connectClient(settings.DATABASE_URL);
   await client.end();
+  await assertDatabaseMigrated(settings.DATABASE_URL);
 
   const app = await createApp({
     settings,
@@ -19,7 +21,7 @@ async function startServer(): Promise<void> {
     generateCode: generateRandomCode,
     rateLimits: buildRateLimits(settings),
   });
-  app.enableShutdownHooks();
+  app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
   await app.listen(settings.PORT, settings.HOST);
 }
 
