@@ -9,7 +9,9 @@ export class DatabaseTimeoutError extends Error {}
 function createSocket(timeoutMs: number): Socket {
   const socket = new Socket();
   return socket.setTimeout(timeoutMs, () => {
-    socket.destroy(new DatabaseTimeoutError(`PostgreSQL sent nothing for DATABASE_TIMEOUT_MS (${timeoutMs})`));
+    socket.destroy(
+      new DatabaseTimeoutError(`PostgreSQL sent nothing for DATABASE_TIMEOUT_MS (${timeoutMs})`),
+    );
   });
 }
 
