@@ -13,7 +13,7 @@ const DEGREES = /(-?\d{1,3}(?:\.\d+|(?=°)))°?/.source;
 const MINUTES_AND_SECONDS = /(?:\s*([0-5]?\d(?:\.\d+)?)'(?:\s*([0-5]?\d(?:\.\d+)?)")?)?/.source;
 const ANGLE = DEGREES + MINUTES_AND_SECONDS;
 const COORDINATES_PATTERN = new RegExp(
-  `(?:^|[\\s(:@])N?${ANGLE}(?:\\s*([NS])[\\s,;]*|[\\s,;]+)(?:E\\s*)?${ANGLE}(?:\\s*([EW]))?(?=$|[,;?)]|\\s+\\D)`,
+  `(?:^|[\\s(:@ก-๙])N?${ANGLE}(?:\\s*([NS])[\\s,;]*|[\\s,;]+)(?:E\\s*)?${ANGLE}(?:\\s*([EW]))?(?=$|[,;?)ก-๙]|\\s+\\D)`,
   'i',
 );
 

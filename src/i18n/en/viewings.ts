@@ -43,7 +43,7 @@ export const viewings = {
     placeRequired: 'Enter where you will meet',
     pin: 'Map pin',
     pinPlaceholder: 'Paste coordinates or a map link',
-    pinCoordinates: 'Pin at {{lat}}, {{lng}}',
+    pinCoordinates: 'Pin at {{latitude}}, {{longitude}}',
     pinLink: 'Map link added',
     note: 'Note',
     notePlaceholder: 'How to find you, what to bring',

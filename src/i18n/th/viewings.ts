@@ -43,7 +43,7 @@ export const viewings = {
     placeRequired: 'กรุณากรอกสถานที่นัด',
     pin: 'พิกัด',
     pinPlaceholder: 'วางพิกัดหรือลิงก์แผนที่',
-    pinCoordinates: 'ปักหมุดที่ {{lat}}, {{lng}}',
+    pinCoordinates: 'ปักหมุดที่ {{latitude}}, {{longitude}}',
     pinLink: 'เพิ่มลิงก์แผนที่แล้ว',
     note: 'หมายเหตุ',
     notePlaceholder: 'ทางเข้า หรือสิ่งที่ต้องเตรียม',
