@@ -16,7 +16,10 @@ export function ViewingFields({ control }: { control: Control<ViewingValues> }):
   const time = useController({ control, name: 'time' });
   const pin = parseMapPin(useWatch({ control, name: 'pin' }));
   const pinHint =
-    pin && ('mapUrl' in pin ? t('viewings.form.pinLink') : t('viewings.form.pinCoordinates', { latitude: pin.lat, longitude: pin.lng }));
+    pin &&
+    ('mapUrl' in pin
+      ? t('viewings.form.pinLink')
+      : t('viewings.form.pinCoordinates', { latitude: pin.lat, longitude: pin.lng }));
 
   return (
     <>
