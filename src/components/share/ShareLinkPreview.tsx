@@ -19,7 +19,6 @@ export function ShareLinkPreview({
   const { t } = useTranslation();
   const { getBreedName, getProvinceName } = useCatalog();
   return (
-    <>
       <View className="flex-row items-center gap-3.5">
         <ChickenThumbnail cover={chicken.media[0]} className="h-24 w-20 rounded-field" />
         <View className="flex-1 items-start">
@@ -36,13 +35,5 @@ export function ShareLinkPreview({
           )}
         </View>
       </View>
-      {chicken.status !== 'active' && (
-        <View className="rounded-field bg-warning-tint px-4 py-2.5">
-          <Text variant="small" color="warning">
-            {t('share.notVisible')}
-          </Text>
-        </View>
-      )}
-    </>
   );
 }

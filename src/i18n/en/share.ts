@@ -3,7 +3,6 @@ export const share = {
   title: 'Share this chicken',
   enabled: 'Public link is on',
   disabled: 'Public link is off',
-  notVisible: 'This chicken isn’t shown to others right now. Its link works only while it is shown.',
   publicData: {
     title: 'Anyone with the link can see',
     message:
