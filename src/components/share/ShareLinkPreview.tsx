@@ -19,21 +19,21 @@ export function ShareLinkPreview({
   const { t } = useTranslation();
   const { getBreedName, getProvinceName } = useCatalog();
   return (
-      <View className="flex-row items-center gap-3.5">
-        <ChickenThumbnail cover={chicken.media[0]} className="h-24 w-20 rounded-field" />
-        <View className="flex-1 items-start">
-          <Text variant="subheading" numberOfLines={1} className="max-w-full">
-            {chicken.name}
-          </Text>
-          <Text variant="small" color="muted" numberOfLines={1} className="mb-1.5 max-w-full">
-            {getBreedName(chicken)} · {getProvinceName(chicken.province)}
-          </Text>
-          {isEnabled ? (
-            <Badge tone="success" icon={Globe} label={t('share.enabled')} />
-          ) : (
-            <Badge icon={Link2Off} label={t('share.disabled')} />
-          )}
-        </View>
+    <View className="flex-row items-center gap-3.5">
+      <ChickenThumbnail cover={chicken.media[0]} className="h-24 w-20 rounded-field" />
+      <View className="flex-1 items-start">
+        <Text variant="subheading" numberOfLines={1} className="max-w-full">
+          {chicken.name}
+        </Text>
+        <Text variant="small" color="muted" numberOfLines={1} className="mb-1.5 max-w-full">
+          {getBreedName(chicken)} · {getProvinceName(chicken.province)}
+        </Text>
+        {isEnabled ? (
+          <Badge tone="success" icon={Globe} label={t('share.enabled')} />
+        ) : (
+          <Badge icon={Link2Off} label={t('share.disabled')} />
+        )}
       </View>
+    </View>
   );
 }
