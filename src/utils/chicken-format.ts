@@ -1,7 +1,9 @@
 import { i18n } from '@/i18n/i18n';
 import { countElapsed } from './dates';
+import { countCharacters } from './text';
 
 const MONTHS_PER_YEAR = 12;
+const MAX_TITLE_LENGTH = 14;
 
 export function formatAge(hatchDate: string): string {
   return formatAgeMonths(countElapsed('month', hatchDate));
@@ -18,4 +20,9 @@ export function formatAgeMonths(totalMonths: number): string {
 
 export function formatWeight(weightKg: number): string {
   return i18n.t('catalog.weight', { weight: weightKg });
+}
+
+/** Whether the name needs a smaller font than the title's to fit beside a badge. */
+export function hasLongName({ name }: { name: string }): boolean {
+  return countCharacters(name) > MAX_TITLE_LENGTH;
 }

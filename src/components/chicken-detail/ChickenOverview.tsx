@@ -11,9 +11,7 @@ import { Text } from '@/components/core/Text';
 import { useIsLiked } from '@/hooks/swipes/useSwipe';
 import { useCatalog } from '@/hooks/useCatalog';
 import type { Chicken } from '@/types/api';
-import { countCharacters } from '@/utils/text';
-
-const MAX_TITLE_LENGTH = 14;
+import { hasLongName } from '@/utils/chicken-format';
 
 function LikeCount({ chicken }: { chicken: Chicken }): ReactNode {
   const { t } = useTranslation();
@@ -33,16 +31,13 @@ export function ChickenOverview({ chicken }: { chicken: Chicken }): ReactNode {
   const { t } = useTranslation();
   const { getBreedName, getProvinceName } = useCatalog();
   const isInFlock = chicken.flockStatus === 'in_flock';
-  const nameVariant = countCharacters(chicken.name) > MAX_TITLE_LENGTH ? 'heading' : 'title';
   return (
     <View>
       <View className="flex-row items-center gap-2.5">
-        <Text variant={nameVariant} role="heading" className="shrink">
-          {chicken.name}
-        </Text>
-        <View className="grow items-start">
-          <SexBadge sex={chicken.sex} />
-        </View>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 pb-0.5">
+<Text variant={hasLongName(chicken) ? 'heading' : 'title'} role="heading" className="shrink">{chicken.name}</Text>
+<SexBadge sex={chicken.sex} />
+</View>
         <LikeCount chicken={chicken} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">

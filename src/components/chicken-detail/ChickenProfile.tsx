@@ -13,7 +13,7 @@ import { StatusNotice } from './StatusNotice';
 
 const PHOTO_ASPECT_RATIO = 4 / 5;
 /** Keeps the name and the breed on the first screen of a short phone. */
-const MAX_GALLERY_SHARE_OF_WINDOW_HEIGHT = 0.6;
+const MAX_GALLERY_SHARE_OF_WINDOW_HEIGHT = 0.55;
 
 export function ChickenProfile({ chicken }: { chicken: Chicken }): ReactNode {
   const { width, height } = useWindowDimensions();

@@ -29,7 +29,7 @@ export function DetailHeader({ chicken, isOwner, scrollY, galleryHeight }: Detai
   const insets = useSafeAreaInsets();
   const reportSheet = useDisclosure();
   const barStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollY.get() / galleryHeight, [0.3, 0.45], [0, 1], 'clamp'),
+    opacity: interpolate(scrollY.get() / galleryHeight, [0.2, 0.32], [0, 1], 'clamp'),
   }));
 
   return (

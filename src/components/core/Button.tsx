@@ -16,7 +16,7 @@ const VARIANTS = {
   text: { backgroundClass: 'bg-transparent', color: 'primary' },
   dangerText: { backgroundClass: 'bg-transparent', color: 'danger' },
   onBrand: { backgroundClass: 'bg-on-photo', color: 'brand' },
-  onBrandOutline: { backgroundClass: 'border border-on-photo bg-black/25', color: 'onPhoto' },
+  onBrandOutline: { backgroundClass: 'border border-on-photo bg-brand', color: 'onPhoto' },
 } satisfies Record<string, { backgroundClass: string; color: ColorName }>;
 
 export interface ButtonProps {

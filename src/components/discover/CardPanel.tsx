@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { getTraits } from '@/components/chicken/chicken-traits';
 import { SexBadge } from '@/components/chicken/SexBadge';
 import { Icon } from '@/components/core/Icon';
@@ -11,14 +11,13 @@ import { Touchable } from '@/components/core/Touchable';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { Chicken } from '@/types/api';
-
-/** Below this window height the panel covers the lower part of the photo, so it is kept low. */
-const SHORT_WINDOW_HEIGHT = 740;
+import { hasLongName } from '@/utils/chicken-format';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function CardPanel({ chicken, onPress }: { chicken: Chicken; onPress: () => void }): ReactNode {
   const { photoPanel } = useThemeColors();
   const { getBreedName } = useCatalog();
-  const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <View>
       <View className="pointer-events-none absolute inset-x-0 -top-9 bottom-0">
@@ -31,7 +30,7 @@ export function CardPanel({ chicken, onPress }: { chicken: Chicken; onPress: () 
       <Touchable className={isCompact ? 'px-4 pb-10' : 'px-5 pb-12'} onPress={onPress}>
         <View className="flex-row items-center gap-2.5">
           <Text
-            variant={isCompact ? 'heading' : 'title'}
+            variant={isCompact || hasLongName(chicken) ? 'heading' : 'title'}
             color="onPhoto"
             numberOfLines={1}
             className="shrink"

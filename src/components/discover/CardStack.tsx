@@ -6,6 +6,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import type { Chicken, SwipeAction } from '@/types/api';
 import { SwipeButtons } from './SwipeButtons';
 import { SwipeCard, type SwipeCardHandle } from './SwipeCard';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface CardStackProps {
   topCard: Chicken;
@@ -15,7 +16,7 @@ interface CardStackProps {
 }
 
 export function CardStack({ topCard, nextCard, lastSwipedId, onSwipe }: CardStackProps): ReactNode {
-  const marginBottom = useBottomInset() + 4;
+  const marginBottom = useBottomInset() + (useIsShortWindow() ? 4 : 16);
   const setFavorite = useSetFavorite();
   const topCardRef = useRef<SwipeCardHandle>(null);
   const revealProgress = useSharedValue(0);

@@ -21,14 +21,15 @@ interface CardStackFallbackProps {
 
 function CardSkeleton(): ReactNode {
   return (
-    <View className="-mx-2 mb-5 mt-1 grow justify-end gap-3 rounded-swipe-card bg-field px-5">
-      <Skeleton className="h-8 w-44 rounded-full" />
-      <Skeleton className="h-4 w-28 rounded-full" />
-      <Skeleton className="h-7 w-64 rounded-full" />
+    <View className="-mx-2 mb-8 mt-1 grow justify-end gap-3 px-5">
+      <Skeleton className="absolute inset-0 rounded-swipe-card" />
+      <View className="h-8 w-44 rounded-full bg-surface" />
+      <View className="h-4 w-28 rounded-full bg-surface" />
+      <View className="h-7 w-64 rounded-full bg-surface" />
       <View className="-mb-8 mt-2 flex-row items-center justify-center gap-7">
-        <Skeleton className="h-16 w-16 rounded-full" />
-        <Skeleton className="h-control w-control rounded-full" />
-        <Skeleton className="h-16 w-16 rounded-full" />
+        <Skeleton className="h-16 w-16 rounded-full border-4 border-background" />
+        <Skeleton className="h-control w-control rounded-full border-4 border-background" />
+        <Skeleton className="h-16 w-16 rounded-full border-4 border-background" />
       </View>
     </View>
   );

@@ -50,7 +50,7 @@ function FramedPhoto({ chicken, side, progress }: FramedPhotoProps): ReactNode {
         ) : (
           <ChickenThumbnail cover={null} className="aspect-[4/5] rounded-field" />
         )}
-        <Text variant="subheading" color="photoPanel" numberOfLines={1} className="px-4 py-1.5 text-center">
+        <Text variant="subheading" color="photoPanel" numberOfLines={1} className="px-5 py-1.5 text-center">
           {chicken?.name ?? t('discover.match.removedChicken')}
         </Text>
       </View>
@@ -74,7 +74,7 @@ export function MatchPhotos({ match }: { match: Match }): ReactNode {
         <FramedPhoto chicken={match.myChicken} side={-1} progress={progress} />
         <FramedPhoto chicken={match.otherChicken} side={1} progress={progress} />
       </View>
-      <Animated.View style={[{ marginTop: -24 }, heartStyle]}>
+      <Animated.View style={[{ marginTop: -14 }, heartStyle]}>
         <View
           className="h-16 w-16 items-center justify-center rounded-full bg-on-photo"
           style={SHADOWS.floating}
