@@ -1,6 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+// It keeps a reference to process.nextTick, so it must load before renderRouter replaces that with a fake.
+import 'socket.io-client';
 import { queryClient } from '@/hooks/query/query-client';
 import { answerConfirmation } from '@/stores/confirmation-store';
 import { selectLanguage } from '@/stores/language-store';
