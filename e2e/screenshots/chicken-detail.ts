@@ -8,7 +8,10 @@ defineScreenshots('chicken detail', async (context) => {
   const { t, language, openApp, captureScreen } = context;
   const owner = await createUser({ displayName: 'สองแควฟาร์ม', province: 'TH-65', language });
   const users = await Promise.all([createUser({ language }), createUser(), createUser()]);
-  const [chicken, longTextChicken] = await Promise.all([createShowcaseRooster(owner), createLongTextRooster(owner)]);
+  const [chicken, longTextChicken] = await Promise.all([
+    createShowcaseRooster(owner),
+    createLongTextRooster(owner),
+  ]);
   await Promise.all(users.slice(1).map((user) => likeChicken(user, chicken)));
 
   const page = await openApp(users[0], `/chicken/${longTextChicken.id}`);

@@ -1,5 +1,10 @@
 import { createChicken, createRooster, createUser } from '../support/api';
-import { dragTopCard, getTopCard, openDiscoverWithChicken, openDiscoverWithFilters } from '../support/discover';
+import {
+  dragTopCard,
+  getTopCard,
+  openDiscoverWithChicken,
+  openDiscoverWithFilters,
+} from '../support/discover';
 import { getButton, getOption, getText, openTab } from '../support/locators';
 import { expect, test } from '../support/test';
 
@@ -40,7 +45,11 @@ test('undo restores a passed card on the phone and on the server', async ({ open
 });
 
 test('filters narrow the stack and survive a restart', async ({ openApp }) => {
-  const [user, southernOwner, northernOwner] = await Promise.all([createUser(), createUser({ province: 'TH-90' }), createUser()]);
+  const [user, southernOwner, northernOwner] = await Promise.all([
+    createUser(),
+    createUser({ province: 'TH-90' }),
+    createUser(),
+  ]);
   const fields = { breed: 'trat_game', isOpenForBreeding: true };
   const expectedChicken = await createRooster(southernOwner, fields);
   await Promise.all([

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { API_URL } from '../support/addresses';
-import { callApi, createChicken, createMatchedUsers, createRooster, createUser, likeChicken } from '../support/api';
+import {
+  callApi,
+  createChicken,
+  createMatchedUsers,
+  createRooster,
+  createUser,
+  likeChicken,
+} from '../support/api';
 import { getTopCard, openDiscoverWithChicken, openDiscoverWithFilters } from '../support/discover';
 import { getButton, getText, openTab } from '../support/locators';
 import { expect, test } from '../support/test';
@@ -8,12 +15,16 @@ import { expect, test } from '../support/test';
 const getMatchModal = (page) => page.getByRole('dialog', { name: 'It’s a match!' });
 
 async function pressLike(page) {
-  const response = page.waitForResponse((item) => item.url().endsWith('/swipes') && item.request().method() === 'POST');
+  const response = page.waitForResponse(
+    (item) => item.url().endsWith('/swipes') && item.request().method() === 'POST',
+  );
   await getButton(page, 'Like').click();
   await response;
 }
 
-test('acceptance check 4: mutual likes show the modal, notify the other user and list the match', async ({ openApp }) => {
+test('acceptance check 4: mutual likes show the modal, notify the other user and list the match', async ({
+  openApp,
+}) => {
   const [userA, userB] = await Promise.all([createUser(), createUser()]);
   const [hen, rooster] = await Promise.all([createChicken(userA), createRooster(userB)]);
   const token = randomUUID();
@@ -27,7 +38,9 @@ test('acceptance check 4: mutual likes show the modal, notify the other user and
   await expect(pageB.getByRole('alert')).toContainText(`You and ${userA.displayName}`);
   await expect(getMatchModal(pageA)).toContainText(hen.name + rooster.name);
   await expect(getMatchModal(pageB)).toBeHidden();
-  await expect.poll(() => callApi('GET', `/dev/pushes?token=${token}`)).toMatchObject([{ title: 'New match' }]);
+  await expect
+    .poll(() => callApi('GET', `/dev/pushes?token=${token}`))
+    .toMatchObject([{ title: 'New match' }]);
   await getButton(pageA, 'Keep swiping').click();
   await Promise.all([openTab(pageA, 'Matches'), openTab(pageB, 'Matches')]);
   await expect(getText(pageA, userB.displayName)).toBeVisible();
@@ -66,7 +79,9 @@ test('offline swipes survive a restart, and their replay announces the match', a
   const setApiOffline = (offline) =>
     devTools.send('Network.emulateNetworkConditionsByRule', {
       offline,
-      matchedNetworkConditions: [{ urlPattern: `${API_URL}/*`, latency: 0, downloadThroughput: -1, uploadThroughput: -1 }],
+      matchedNetworkConditions: [
+        { urlPattern: `${API_URL}/*`, latency: 0, downloadThroughput: -1, uploadThroughput: -1 },
+      ],
     });
   await setApiOffline(true);
 

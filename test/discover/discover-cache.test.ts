@@ -1,4 +1,9 @@
-import { applyFilters, getCachedCardIds, getDiscoverQueryKey, removeSwipedPages } from '@/hooks/discover/discover-cache';
+import {
+  applyFilters,
+  getCachedCardIds,
+  getDiscoverQueryKey,
+  removeSwipedPages,
+} from '@/hooks/discover/discover-cache';
 import { queryClient } from '@/hooks/query/query-client';
 import { buildChicken, buildPage } from '../support/fixtures';
 

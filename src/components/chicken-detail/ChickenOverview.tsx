@@ -35,9 +35,11 @@ export function ChickenOverview({ chicken }: { chicken: Chicken }): ReactNode {
     <View>
       <View className="flex-row items-center gap-2.5">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 pb-0.5">
-<Text variant={hasLongName(chicken) ? 'heading' : 'title'} role="heading" className="shrink">{chicken.name}</Text>
-<SexBadge sex={chicken.sex} />
-</View>
+          <Text variant={hasLongName(chicken) ? 'heading' : 'title'} role="heading" className="shrink">
+            {chicken.name}
+          </Text>
+          <SexBadge sex={chicken.sex} />
+        </View>
         <LikeCount chicken={chicken} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">

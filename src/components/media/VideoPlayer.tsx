@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +38,10 @@ export function VideoPlayer({ url, isPreview = false }: VideoPlayerProps): React
   }, [player, isInForeground]);
 
   return (
-    <View pointerEvents={isPreview ? 'none' : 'auto'} className="absolute inset-0">
+    <View
+      pointerEvents={isPreview ? 'none' : 'auto'}
+      className={clsx('absolute inset-0', !isPreview && 'bg-black')}
+    >
       <VideoView
         testID="video"
         player={player}
