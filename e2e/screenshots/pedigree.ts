@@ -71,16 +71,16 @@ defineScreenshots('pedigree', async ({ t, language, openApp, captureScreen }) =>
 });
 
 defineScreenshots('pairing check', async ({ t, language, openApp, captureScreen }) => {
-  const { user, chicken, sire } = await createLineage(language);
+  const { user, chicken, sire, youngRooster } = await createLineage(language);
   const page = await openApp(user, `/pairing-check?chickenId=${chicken.id}`);
   await getText(page, LONGEST_NAME).waitFor();
   await captureScreen(page, 'pairing-picker');
-  await getText(page, 'ตะวัน').click();
+  await getText(page, LONGEST_NAME).click();
   await captureScreen(page, 'pairing-related');
   await getText(page, t('pairing.recordsNotice')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'pairing-ancestors');
   await getButton(page, t('pairing.changePartner')).click();
-  await getText(page, LONGEST_NAME).click();
+  await getText(page, youngRooster.name).click();
   await captureScreen(page, 'pairing-not-enough-records');
 
   await page.goto(`/pairing-check?chickenId=${sire.id}`);
