@@ -16,6 +16,10 @@
   #root {
     display: flex;
   }
+  /* A browser can scroll a sheet that has not opened yet into view, and a click there leaves it stuck. */
+  div:has(> div > [aria-label='Bottom Sheet']) {
+    overflow: clip !important;
+  }
   input,
   textarea {
     min-width: 0;
