@@ -14,9 +14,17 @@ async function createClutches(user) {
   ]);
   await createClutch(user, sire, dam, { setDate: getDateFromToday(-13), eggCount: 14, fertileCount: 12 });
   await createClutch(user, otherSire, ancestor, { setDate: getDateFromToday(-21), eggCount: 8 });
-  await createClutch(user, otherSire, dam, { setDate: getDateFromToday(-180), eggCount: 10, hatchedCount: 4 });
+  await createClutch(user, otherSire, dam, {
+    setDate: getDateFromToday(-180),
+    eggCount: 10,
+    hatchedCount: 4,
+  });
   const counts = { eggCount: 12, fertileCount: 10, hatchedCount: 9 };
-  const { id } = await createClutch(user, sire, dam, { ...counts, setDate: getDateFromToday(-150), note: 'แม่ไก่ฟักเอง' });
+  const { id } = await createClutch(user, sire, dam, {
+    ...counts,
+    setDate: getDateFromToday(-150),
+    note: 'แม่ไก่ฟักเอง',
+  });
   const { chicks } = await user.callApi('POST', `/clutches/${id}/chicks`, {
     clientId: randomUUID(),
     bandNumbers: ['A-01', 'A-02', 'CM-2569-LANNA-000003'],

@@ -5,7 +5,12 @@ import { getButton, getText, openTab } from '../support/locators';
 import { defineScreenshots } from '../support/screenshots';
 
 const RECORDS = [
-  { type: 'newcastle_and_bronchitis', date: getDateFromToday(-6), nextDueDate: getDateFromToday(84), note: 'หยอดตา ล็อต 4471' },
+  {
+    type: 'newcastle_and_bronchitis',
+    date: getDateFromToday(-6),
+    nextDueDate: getDateFromToday(84),
+    note: 'หยอดตา ล็อต 4471',
+  },
   { type: 'deworming', date: getDateFromToday(-64), nextDueDate: getDateFromToday(-4) },
   { type: 'fowl_pox', date: getDateFromToday(-200) },
 ];
@@ -15,10 +20,19 @@ defineScreenshots('health records', async ({ t, language, openApp, captureScreen
   const [chicken, rooster] = await Promise.all([
     createChicken(owner, { name: 'ขมิ้น', bandNumber: 'A-08' }),
     createRooster(owner, { name: 'เจ้าพระยาทองแท้แห่งลุ่มน้ำน่าน' }),
-    createChicken(owner, { name: 'ปุยฝ้าย', breed: 'silkie', flockStatus: 'sold', imageNames: ['silkie-hen-1'] }),
+    createChicken(owner, {
+      name: 'ปุยฝ้าย',
+      breed: 'silkie',
+      flockStatus: 'sold',
+      imageNames: ['silkie-hen-1'],
+    }),
   ]);
   for (const record of RECORDS) {
-    await owner.callApi('POST', '/health-records', { ...record, clientId: randomUUID(), chickenIds: [chicken.id] });
+    await owner.callApi('POST', '/health-records', {
+      ...record,
+      clientId: randomUUID(),
+      chickenIds: [chicken.id],
+    });
   }
 
   async function captureHealthTab(user, { id }, lastText, name) {

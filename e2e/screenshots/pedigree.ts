@@ -9,17 +9,18 @@ const LONGEST_NAME = 'เจ้าพระยาทองแท้แห่ง�
 async function createLineage(language) {
   const user = await createUser({ language, displayName: 'ล้านนาไก่แจ้ฟาร์ม' });
   const otherUser = await createUser({ language, displayName: 'สองแควฟาร์ม' });
-  const [chicken, dam, granddam, grandsire, greatGrandsire, youngRooster, sire, hiddenHen, otherGrandsire] = await Promise.all([
-    createChicken(user, { name: 'ขมิ้น', bandNumber: 'A-08', hatchDate: '2026-05-01' }),
-    createChicken(user, { name: 'แม่ศรีนวล', imageNames: ['rhode-island-red-hen-1'] }),
-    createChicken(user, { name: 'ดอกแก้ว', flockStatus: 'deceased', imageNames: ['wyandotte-hen-1'] }),
-    createRooster(user, { name: 'ตะวัน', bandNumber: 'CM-114', imageNames: ['daeng-rooster-1'] }),
-    createRooster(user, { name: LONGEST_NAME, imageNames: ['chee-rooster-1'] }),
-    createRooster(user, { name: 'ข้าวปุ้น', hatchDate: '2026-08-01', imageNames: ['kai-jae-rooster-1'] }),
-    createRooster(otherUser, { name: 'ทองแท้' }),
-    createChicken(otherUser, { isPublished: false }),
-    createRooster(otherUser, { name: 'พายุ', imageNames: ['pradu-hang-dam-rooster-1'] }),
-  ]);
+  const [chicken, dam, granddam, grandsire, greatGrandsire, youngRooster, sire, hiddenHen, otherGrandsire] =
+    await Promise.all([
+      createChicken(user, { name: 'ขมิ้น', bandNumber: 'A-08', hatchDate: '2026-05-01' }),
+      createChicken(user, { name: 'แม่ศรีนวล', imageNames: ['rhode-island-red-hen-1'] }),
+      createChicken(user, { name: 'ดอกแก้ว', flockStatus: 'deceased', imageNames: ['wyandotte-hen-1'] }),
+      createRooster(user, { name: 'ตะวัน', bandNumber: 'CM-114', imageNames: ['daeng-rooster-1'] }),
+      createRooster(user, { name: LONGEST_NAME, imageNames: ['chee-rooster-1'] }),
+      createRooster(user, { name: 'ข้าวปุ้น', hatchDate: '2026-08-01', imageNames: ['kai-jae-rooster-1'] }),
+      createRooster(otherUser, { name: 'ทองแท้' }),
+      createChicken(otherUser, { isPublished: false }),
+      createRooster(otherUser, { name: 'พายุ', imageNames: ['pradu-hang-dam-rooster-1'] }),
+    ]);
   await likeChicken(user, sire);
   await likeChicken(otherUser, dam);
   const ancestor = await createAncestor(user, 'แม่สายบัว', 'hen');
@@ -34,7 +35,11 @@ async function createLineage(language) {
 defineScreenshots('pedigree', async ({ t, language, openApp, captureScreen }) => {
   const { user, otherUser, chicken, sire, youngRooster } = await createLineage(language);
   const page = await openApp(user);
-  for (const [name, { id }] of Object.entries({ 'pedigree-empty': youngRooster, 'pedigree-short': sire, pedigree: chicken })) {
+  for (const [name, { id }] of Object.entries({
+    'pedigree-empty': youngRooster,
+    'pedigree-short': sire,
+    pedigree: chicken,
+  })) {
     await page.goto(`/chicken/${id}`);
     await openTab(page, t('chickenDetail.tabs.pedigree'));
     await getText(page, t('pedigree.offspring')).waitFor();

@@ -17,7 +17,12 @@ export function setParents(owner, child, { sire, dam }) {
 }
 
 export function createClutch(owner, sire, dam, fields) {
-  return owner.callApi('POST', '/clutches', { clientId: randomUUID(), sireId: sire.id, damId: dam.id, ...fields });
+  return owner.callApi('POST', '/clutches', {
+    clientId: randomUUID(),
+    sireId: sire.id,
+    damId: dam.id,
+    ...fields,
+  });
 }
 
 /** Opens the select field with `label`, whatever its value. */

@@ -36,7 +36,9 @@ async function createFirstChickProfile(page, name) {
   await getButton(page, 'Save').click();
 }
 
-test('two matched users confirm the sire of a chick, whose pairing with that sire is 25%', async ({ openApp }) => {
+test('two matched users confirm the sire of a chick, whose pairing with that sire is 25%', async ({
+  openApp,
+}) => {
   const { userA, userB, chickenA: dam, chickenB: sire } = await createMatchedUsers();
   const pageA = await openApp(userA, '/my-chickens');
   await getButton(pageA, 'Clutches').click();

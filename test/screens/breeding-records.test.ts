@@ -67,12 +67,22 @@ describe('health records', () => {
     await saveForm();
 
     const [firstRequest, secondRequest] = server.getRequests('createHealthRecords');
-    expect(firstRequest.body).toMatchObject({ chickenIds: [chicken.id], type: 'deworming', nextDueDate: null });
+    expect(firstRequest.body).toMatchObject({
+      chickenIds: [chicken.id],
+      type: 'deworming',
+      nextDueDate: null,
+    });
     expect(secondRequest.body).toEqual(firstRequest.body);
   });
 
   it('omits the due date of a superseded record', async () => {
-    const oldRecord = { ...record, id: 'record-0', date: '2026-03-01', nextDueDate: '2026-05-30', isSuperseded: true };
+    const oldRecord = {
+      ...record,
+      id: 'record-0',
+      date: '2026-03-01',
+      nextDueDate: '2026-05-30',
+      isSuperseded: true,
+    };
     server.handleRequest('listHealthRecords', () => buildPage([record, oldRecord]));
     renderApp(`/chicken/${chicken.id}`);
 
@@ -81,13 +91,24 @@ describe('health records', () => {
     expect(await screen.findByText(/^Was due/)).toHaveTextContent('Was due 1 Sep 2026');
   });
 
+  it('opens the due date picker at the first valid date', async () => {
+    renderApp('/health-records/new');
+
+    await pressButton(/^Next due date: /);
+
+    expect(await screen.findByLabelText('date picker')).toHaveDisplayValue(addDays(getToday(), 1));
+  });
+
   it('clears the next due date', async () => {
     renderApp(editPath);
 
     await pressButton('Clear date');
     await saveForm();
 
-    expect(server.getRequests('updateHealthRecord')[0].body).toMatchObject({ date: record.date, nextDueDate: null });
+    expect(server.getRequests('updateHealthRecord')[0].body).toMatchObject({
+      date: record.date,
+      nextDueDate: null,
+    });
   });
 
   it('invalidates the reminders after a deletion', async () => {
@@ -115,7 +136,9 @@ describe('clutches', () => {
     [21, 'Day 21 of 21', 'Due today'],
     [22, 'Day 21 of 21', '1 day past due'],
   ])('shows the progress %i days after the set date', async (dayCount, expectedDay, expectedRemainder) => {
-    server.handleRequest('listClutches', () => buildPage([buildClutch({ setDate: addDays(getToday(), -dayCount) })]));
+    server.handleRequest('listClutches', () =>
+      buildPage([buildClutch({ setDate: addDays(getToday(), -dayCount) })]),
+    );
 
     renderApp('/clutches');
 
@@ -129,7 +152,11 @@ describe('clutches', () => {
     await typeText('Fertile', ' ๑๐ ');
     await saveForm();
 
-    expect(server.getRequests('updateClutch')[0].body).toEqual({ fertileCount: 10, hatchedCount: null, hatchDate: null });
+    expect(server.getRequests('updateClutch')[0].body).toEqual({
+      fertileCount: 10,
+      hatchedCount: null,
+      hatchDate: null,
+    });
   });
 
   it('edits a clutch without sending its unchanged parents', async () => {
@@ -138,7 +165,11 @@ describe('clutches', () => {
     await typeText('Eggs set', '14');
     await saveForm();
 
-    expect(server.getRequests('updateClutch')[0].body).toEqual({ setDate: clutch.setDate, eggCount: 14, note: '' });
+    expect(server.getRequests('updateClutch')[0].body).toEqual({
+      setDate: clutch.setDate,
+      eggCount: 14,
+      note: '',
+    });
   });
 
   it('asks before it discards typed text', async () => {

@@ -1,6 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toPedigreeNode } from '@/components/pedigree/pedigree-nodes';
-import { buildAncestor, buildOwnChicken, buildOwnChickenPage, buildOwnNode, buildPedigree } from '../support/breeding-fixtures';
+import {
+  buildAncestor,
+  buildOwnChicken,
+  buildOwnChickenPage,
+  buildOwnNode,
+  buildPedigree,
+} from '../support/breeding-fixtures';
 import { server } from '../support/environment';
 import { failWith } from '../support/fake-server';
 import { buildChicken, buildPage, buildUser } from '../support/fixtures';
@@ -13,7 +19,14 @@ describe('pedigree', () => {
   const ancestor = buildAncestor('Khun Daeng');
   const pedigree = buildPedigree(toPedigreeNode(chicken), {
     sire: buildPedigree(toPedigreeNode(otherRooster), { isPending: true }),
-    dam: buildPedigree({ kind: 'unnamed' }, { sire: buildPedigree(ancestor, { dam: buildPedigree(buildOwnNode({ name: 'Dok Kaeo', flockStatus: 'deceased' })) }) }),
+    dam: buildPedigree(
+      { kind: 'unnamed' },
+      {
+        sire: buildPedigree(ancestor, {
+          dam: buildPedigree(buildOwnNode({ name: 'Dok Kaeo', flockStatus: 'deceased' })),
+        }),
+      },
+    ),
   });
 
   beforeEach(() => {
@@ -47,7 +60,10 @@ describe('pedigree', () => {
 
   it('shows the reason for a refused parent as a toast and at the field', async () => {
     server.handleRequest('listParentCandidates', () => buildPage([buildOwnNode({ name: 'Tawan' })]));
-    server.handleRequest('setChickenParents', failWith(400, 'pedigree_cycle', { fields: { sireId: 'Cycle' } }));
+    server.handleRequest(
+      'setChickenParents',
+      failWith(400, 'pedigree_cycle', { fields: { sireId: 'Cycle' } }),
+    );
     renderApp(`/chicken/${chicken.id}/parents`);
 
     await pressButton('Sire: Thong Thae');
@@ -98,7 +114,9 @@ it('revokes a confirmed parent request after a confirmation', async () => {
 describe('pairing check', () => {
   async function checkPairing(result, subject = otherRooster) {
     server.handleRequest('getChicken', () => subject);
-    server.handleRequest('listOwnChickens', ({ query }) => buildOwnChickenPage(query.sex === 'hen' ? [chicken] : []));
+    server.handleRequest('listOwnChickens', ({ query }) =>
+      buildOwnChickenPage(query.sex === 'hen' ? [chicken] : []),
+    );
     server.handleRequest('checkPairing', () => ({
       inbreedingCoefficient: 0,
       sire: { node: toPedigreeNode(subject), generationsKnown: 2 },

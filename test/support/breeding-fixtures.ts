@@ -22,7 +22,10 @@ export function buildPedigree(node: PedigreeNode, overrides: Partial<Pedigree> =
   return { node, isPending: false, sire: null, dam: null, ...overrides };
 }
 
-export function buildClutch({ setDate = getToday(), ...overrides }: Partial<ClutchDetail> = {}): ClutchDetail {
+export function buildClutch({
+  setDate = getToday(),
+  ...overrides
+}: Partial<ClutchDetail> = {}): ClutchDetail {
   return {
     id: randomUUID(),
     sire: buildOwnNode({ name: 'Thong Thae', sex: 'rooster' }),

@@ -8,8 +8,14 @@ import { formatDate, formatTime, getToday } from '@/utils/dates';
 import type { FieldProps } from './Field';
 import { SelectField } from './SelectField';
 
+/** iOS confirms the initial value unchanged, even when it is before `minimumDate`. */
+function getInitialDate(minimumDate?: string): string {
+  const today = getToday();
+  return minimumDate && minimumDate > today ? minimumDate : today;
+}
+
 const MODES = {
-  date: { icon: Calendar, formatValue: formatDate, getInitialValue: getToday },
+  date: { icon: Calendar, formatValue: formatDate, getInitialValue: getInitialDate },
   time: { icon: Clock, formatValue: formatTime, getInitialValue: () => '10:00' },
 };
 
@@ -39,7 +45,7 @@ export function DateTimeField({
         <DateTimePicker
           mode={mode}
           title={field.label}
-          value={value || getInitialValue()}
+          value={value || getInitialValue(minimumDate)}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onCancel={picker.close}
