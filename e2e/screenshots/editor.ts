@@ -22,11 +22,15 @@ defineScreenshots('editor: new chicken', async ({ t, language, openApp, captureS
   await getButton(page, t('mediaPicker.usePhotos', { count: 3 })).click();
   await getOption(page, t('catalog.sexes.hen')).click();
   await getField(page, t('editor.name')).fill('ไข่มุก');
+  await getButton(page, t('mediaPicker.itemLabels.video', { number: 1 })).waitFor();
+  await captureScreen(page, 'editor');
+
   await getOption(page, t('editor.colors.white')).click();
   await getField(page, t('editor.weight')).fill('12');
   await page.getByRole('button', { name: t('editor.hatchDate') }).click();
   await confirmPickerValue(page, '2026-04-02');
-  await captureScreen(page, 'editor');
+  await getField(page, t('editor.description')).fill('เชื่องมาก ไข่ดก ขนลายขลิบคมชัด');
+  await captureScreen(page, 'editor-validation');
 
   await page.getByRole('button', { name: t('mediaPicker.itemLabels.photo', { number: 3 }) }).click();
   await captureScreen(page, 'editor-photo-actions');
@@ -49,6 +53,7 @@ defineScreenshots('editor: camera', async ({ t, language, openApp, captureScreen
 
   await page.context().grantPermissions(['camera']);
   await openCamera('photo');
+  await getButton(page, t('mediaPicker.shutter.photo')).waitFor();
   await captureScreen(page, 'camera');
   await getButton(page, t('mediaPicker.shutter.photo')).click();
   await getButton(page, t('mediaPicker.usePhotos', { count: 1 })).click();

@@ -9,8 +9,17 @@ defineScreenshots('my chickens', async (context) => {
   await getText(page, t('myChickens.emptyTitle')).waitFor();
   await captureScreen(page, 'my-chickens-empty');
 
-  await createChicken(user, { name: 'ปุยฝ้าย', breed: 'silkie', imageNames: ['silkie-hen-1'], isPublished: false });
-  const reportedChicken = await createChicken(user, { name: 'ลูกไม้', breed: 'sebright', imageNames: ['sebright-hen-1'] });
+  await createChicken(user, {
+    name: 'ปุยฝ้าย',
+    breed: 'silkie',
+    imageNames: ['silkie-hen-1'],
+    isPublished: false,
+  });
+  const reportedChicken = await createChicken(user, {
+    name: 'ลูกไม้',
+    breed: 'sebright',
+    imageNames: ['sebright-hen-1'],
+  });
   await createRooster(user, { name: 'เจ้าพระยาทองแท้แห่งลุ่มน้ำน่าน', flockStatus: 'sold', bandNumber: 'KN-014' });
   const likedChicken = await createChicken(user, { name: 'ขมิ้น' });
   for (const otherUser of await Promise.all([createUser(), createUser(), createUser()])) {

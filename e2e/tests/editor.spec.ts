@@ -1,5 +1,12 @@
 import { createChicken, createUser, generateEmail, getLatestCode, getSeedImagePath } from '../support/api';
-import { addChickenThroughEditor, addMedia, chooseFromLibrary, fillChickenForm, selectHatchDate, VIDEO_PATH } from '../support/editor';
+import {
+  addChickenThroughEditor,
+  addMedia,
+  chooseFromLibrary,
+  fillChickenForm,
+  selectHatchDate,
+  VIDEO_PATH,
+} from '../support/editor';
 import { getButton, getField, getOption, getText, openTab } from '../support/locators';
 import { expect, test } from '../support/test';
 
@@ -63,11 +70,22 @@ test('adds a chicken with a photo and a video', async ({ openApp }) => {
   const user = await createUser();
   const page = await openApp(user, '/my-chickens');
 
-  await addChickenThroughEditor(page, { name: 'Khamin', filePaths: [getSeedImagePath('betong-hen-1'), VIDEO_PATH] });
+  await addChickenThroughEditor(page, {
+    name: 'Khamin',
+    filePaths: [getSeedImagePath('betong-hen-1'), VIDEO_PATH],
+  });
 
   await expect(getText(page, '1 chicken · 0 likes in all')).toBeVisible();
   expect(await getOwnChickens(user)).toMatchObject([
-    { name: 'Khamin', breed: 'betong', sex: 'hen', color: 'Yellow', hatchDate: '2026-03-01', weightKg: 2.1, media: [{ kind: 'photo' }, { kind: 'video', durationSec: 5 }] },
+    {
+      name: 'Khamin',
+      breed: 'betong',
+      sex: 'hen',
+      color: 'Yellow',
+      hatchDate: '2026-03-01',
+      weightKg: 2.1,
+      media: [{ kind: 'photo' }, { kind: 'video', durationSec: 5 }],
+    },
   ]);
 });
 
@@ -84,7 +102,10 @@ test('a retry completes a failed upload', async ({ openApp }) => {
 
 test('an edit changes the name and the cover and keeps the hatch date', async ({ openApp }) => {
   const user = await createUser();
-  const chicken = await createChicken(user, { hatchDate: '2026-03-01', imageNames: ['betong-hen-1', 'betong-hen-2'] });
+  const chicken = await createChicken(user, {
+    hatchDate: '2026-03-01',
+    imageNames: ['betong-hen-1', 'betong-hen-2'],
+  });
   const page = await openApp(user, `/chicken/${chicken.id}/edit`);
   await expect(getButton(page, 'Hatch date: 1 Mar 2026')).toBeVisible();
 
@@ -94,7 +115,9 @@ test('an edit changes the name and the cover and keeps the hatch date', async ({
   await getButton(page, 'Save').click();
 
   await expect(getText(page, 'Saved Mook')).toBeVisible();
-  expect(await getOwnChickens(user)).toMatchObject([{ name: 'Mook', hatchDate: '2026-03-01', media: chicken.media.toReversed() }]);
+  expect(await getOwnChickens(user)).toMatchObject([
+    { name: 'Mook', hatchDate: '2026-03-01', media: chicken.media.toReversed() },
+  ]);
 });
 
 test('an unfinished chicken and its unsent photo survive a restart', async ({ openApp }) => {
@@ -111,5 +134,7 @@ test('an unfinished chicken and its unsent photo survive a restart', async ({ op
   await getButton(page, 'Save').click();
 
   await expect(getText(page, 'Khamin')).toBeVisible();
-  expect(await getOwnChickens(user)).toMatchObject([{ name: 'Khamin', weightKg: 2.1, media: [{ kind: 'photo' }] }]);
+  expect(await getOwnChickens(user)).toMatchObject([
+    { name: 'Khamin', weightKg: 2.1, media: [{ kind: 'photo' }] },
+  ]);
 });

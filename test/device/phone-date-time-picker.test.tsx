@@ -16,7 +16,9 @@ const isAndroid = Platform.OS === 'android';
 function renderPicker(props) {
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
   render(<PhoneDateTimePicker mode="date" title="Hatch date" value="2026-03-01" {...callbacks} {...props} />);
-  const nativeProps = isAndroid ? DateTimePickerAndroid.open.mock.lastCall[0] : screen.UNSAFE_getByType(NativeDateTimePicker).props;
+  const nativeProps = isAndroid
+    ? DateTimePickerAndroid.open.mock.lastCall[0]
+    : screen.UNSAFE_getByType(NativeDateTimePicker).props;
   return { ...callbacks, nativeProps };
 }
 

@@ -51,10 +51,15 @@ it('rejects after an abort even if the native task never settles', async () => {
 });
 
 it('stores a copy in the document directory with the same extension', async () => {
-  const storedUri = phoneFiles.getStoredFileUri(await phoneFiles.storeFile('file:///app.kaingam/cache/b.mov'));
+  const storedUri = phoneFiles.getStoredFileUri(
+    await phoneFiles.storeFile('file:///app.kaingam/cache/b.mov'),
+  );
 
   expect(storedUri).toMatch(/^file:\/\/\/documents\/unsent-media\/[\w-]+\.mov$/);
-  expect(FileSystem.copyAsync).toHaveBeenCalledWith({ from: 'file:///app.kaingam/cache/b.mov', to: storedUri });
+  expect(FileSystem.copyAsync).toHaveBeenCalledWith({
+    from: 'file:///app.kaingam/cache/b.mov',
+    to: storedUri,
+  });
 });
 
 it('deletes stored files idempotently', async () => {

@@ -45,7 +45,11 @@ describe('pickFromLibrary', () => {
       { kind: 'video', uri: 'file:///b.mp4', sizeBytes: 200, durationSec: 60.4 },
     ]);
     expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
-      expect.objectContaining({ mediaTypes: ['images', 'videos'], allowsMultipleSelection: true, selectionLimit: 10 }),
+      expect.objectContaining({
+        mediaTypes: ['images', 'videos'],
+        allowsMultipleSelection: true,
+        selectionLimit: 10,
+      }),
     );
   });
 
@@ -91,7 +95,9 @@ describe('extractPosterFrame', () => {
 describe('CameraPreview', () => {
   function renderCamera(mode, nativeCamera) {
     const ref = createRef();
-    render(<phoneMedia.CameraPreview ref={ref} mode={mode} facing="back" isMuted />, { createNodeMock: () => nativeCamera });
+    render(<phoneMedia.CameraPreview ref={ref} mode={mode} facing="back" isMuted />, {
+      createNodeMock: () => nativeCamera,
+    });
     return { camera: ref.current, viewProps: screen.UNSAFE_getByType(CameraView).props };
   }
 

@@ -39,5 +39,7 @@ describe.each(Object.entries({ keychainStorage, fileStorage }))('%s', (_name, st
 it('keeps keychain items accessible while the phone is locked', async () => {
   await keychainStorage.setItem('session', 'tokens');
 
-  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith('session', 'tokens', { keychainAccessible: 'afterFirstUnlock' });
+  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith('session', 'tokens', {
+    keychainAccessible: 'afterFirstUnlock',
+  });
 });

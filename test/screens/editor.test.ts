@@ -51,7 +51,10 @@ it('waits for a running upload and includes an edit made during the wait', async
   finishUpload(toUploadResponse(media));
 
   await screen.findByText('Saved Mook');
-  expect(getLastBody('updateChicken')).toMatchObject({ hatchDate: '2026-03-01', mediaIds: [chicken.media[0].id, media.id] });
+  expect(getLastBody('updateChicken')).toMatchObject({
+    hatchDate: '2026-03-01',
+    mediaIds: [chicken.media[0].id, media.id],
+  });
 });
 
 it('asks before it saves without a failed upload', async () => {
@@ -70,9 +73,13 @@ it('asks before it saves without a failed upload', async () => {
 
 it('uploads again and saves after media_unavailable', async () => {
   const [expiredMedia, media] = [buildMedia(), buildMedia()];
-  device.files.uploadFile.mockResolvedValueOnce(toUploadResponse(expiredMedia)).mockResolvedValueOnce(toUploadResponse(media));
+  device.files.uploadFile
+    .mockResolvedValueOnce(toUploadResponse(expiredMedia))
+    .mockResolvedValueOnce(toUploadResponse(media));
   server.handleRequest('updateChicken', (request) =>
-    request.body.mediaIds.includes(expiredMedia.id) ? failWith(400, 'media_unavailable')() : buildSavedChicken(request),
+    request.body.mediaIds.includes(expiredMedia.id)
+      ? failWith(400, 'media_unavailable')()
+      : buildSavedChicken(request),
   );
   renderEditScreen();
   await addPhoto();
@@ -105,7 +112,12 @@ it('saves the switches and the breeder details', async () => {
   await pressButton('Save');
 
   await screen.findByText('Saved Khamin');
-  expect(getLastBody('updateChicken')).toMatchObject({ bandNumber: 'KN-14', flockStatus: 'sold', isPublished: false, isOpenForBreeding: true });
+  expect(getLastBody('updateChicken')).toMatchObject({
+    bandNumber: 'KN-14',
+    flockStatus: 'sold',
+    isPublished: false,
+    isOpenForBreeding: true,
+  });
 });
 
 it('removes the draft and its files when the changes are discarded', async () => {
@@ -160,7 +172,9 @@ it("prefills a chick's profile and links it after the save", async () => {
   await screen.findByText('Saved Mook');
   expect(getLastBody('createChicken')).toMatchObject(prefill);
   expect(server.getRequests('updateChicken')).toEqual([]);
-  expect(server.getRequests('linkChickToChicken')).toMatchObject([{ params: { id: 'chick-1' }, body: { chickenId: chicken.id } }]);
+  expect(server.getRequests('linkChickToChicken')).toMatchObject([
+    { params: { id: 'chick-1' }, body: { chickenId: chicken.id } },
+  ]);
 });
 
 it('updates the chicken that an earlier attempt created with other values', async () => {
@@ -172,7 +186,9 @@ it('updates the chicken that an earlier attempt created with other values', asyn
   await pressButton('Save');
 
   await screen.findByText('Saved Mook');
-  expect(server.getRequests('updateChicken')).toMatchObject([{ params: { id: chicken.id }, body: { name: 'Mook' } }]);
+  expect(server.getRequests('updateChicken')).toMatchObject([
+    { params: { id: chicken.id }, body: { name: 'Mook' } },
+  ]);
 });
 
 it.each([

@@ -4,12 +4,24 @@ import { buildChicken, buildPage } from '../support/fixtures';
 import { pressButton, renderApp, setOnline, typeText } from '../support/render-app';
 
 const hen = buildChicken({ name: 'ขมิ้น', status: 'draft' });
-const rooster = buildChicken({ name: 'ทองแท้', sex: 'rooster', bandNumber: 'KN-14', status: 'hidden', flockStatus: 'sold' });
+const rooster = buildChicken({
+  name: 'ทองแท้',
+  sex: 'rooster',
+  bandNumber: 'KN-14',
+  status: 'hidden',
+  flockStatus: 'sold',
+});
 
-const buildOwnPage = (chickens, nextCursor?) => ({ ...buildPage(chickens, nextCursor), totalCount: 2, totalLikeCount: 213 });
+const buildOwnPage = (chickens, nextCursor?) => ({
+  ...buildPage(chickens, nextCursor),
+  totalCount: 2,
+  totalLikeCount: 213,
+});
 
 async function renderTwoPages() {
-  server.handleRequest('listOwnChickens', ({ query }) => (query.cursor ? buildOwnPage([rooster]) : buildOwnPage([hen], 'page-2')));
+  server.handleRequest('listOwnChickens', ({ query }) =>
+    query.cursor ? buildOwnPage([rooster]) : buildOwnPage([hen], 'page-2'),
+  );
   renderApp('/my-chickens');
   await screen.findByText(rooster.name);
 }
@@ -44,7 +56,9 @@ it('filters the cached chickens by sex while offline', async () => {
 });
 
 it('searches on the server when more chickens exist than are cached', async () => {
-  server.handleRequest('listOwnChickens', ({ query }) => (query.query ? buildOwnPage([rooster]) : buildOwnPage([buildChicken()], 'next-page')));
+  server.handleRequest('listOwnChickens', ({ query }) =>
+    query.query ? buildOwnPage([rooster]) : buildOwnPage([buildChicken()], 'next-page'),
+  );
   renderApp('/my-chickens');
 
   await typeText('Search', 'ทอง');

@@ -18,9 +18,12 @@ beforeEach(() => {
   device = createFakeDevice('');
   setDevice(device);
   uploads = [];
-  jest.mocked(uploadMedia).mockImplementation(
-    (fileUri, request, { signal }) => new Promise((resolve, reject) => uploads.push({ fileUri, request, signal, resolve, reject })),
-  );
+  jest
+    .mocked(uploadMedia)
+    .mockImplementation(
+      (fileUri, request, { signal }) =>
+        new Promise((resolve, reject) => uploads.push({ fileUri, request, signal, resolve, reject })),
+    );
 });
 
 async function startQueue(files, savedItems = []) {

@@ -4,13 +4,24 @@ import { buildChicken } from '../support/fixtures';
 const buildValues = (overrides) => ({ ...toChickenValues(buildChicken()), ...overrides });
 
 function getInvalidFieldNames(values) {
-  return buildChickenSchema().safeParse(values).error?.issues.map((issue) => issue.path[0]) ?? [];
+  return (
+    buildChickenSchema()
+      .safeParse(values)
+      .error?.issues.map((issue) => issue.path[0]) ?? []
+  );
 }
 
 afterEach(() => jest.useRealTimers());
 
 it('reports every missing field at once', () => {
-  expect(getInvalidFieldNames(toChickenValues({ breed: 'other' }))).toEqual(['name', 'sex', 'color', 'hatchDate', 'weightKg', 'breedOther']);
+  expect(getInvalidFieldNames(toChickenValues({ breed: 'other' }))).toEqual([
+    'name',
+    'sex',
+    'color',
+    'hatchDate',
+    'weightKg',
+    'breedOther',
+  ]);
 });
 
 it.each(['๒.๕', '2,5', ' 2.5 '])('reads the weight %j as 2.5', (weightKg) => {
@@ -32,5 +43,9 @@ it.each([
 });
 
 it('sends null for blank optional fields and for breedOther of a listed breed', () => {
-  expect(toChickenFields(buildValues({ breedOther: 'Serama', bandNumber: ' ' }))).toMatchObject({ breedOther: null, bandNumber: null, description: null });
+  expect(toChickenFields(buildValues({ breedOther: 'Serama', bandNumber: ' ' }))).toMatchObject({
+    breedOther: null,
+    bandNumber: null,
+    description: null,
+  });
 });

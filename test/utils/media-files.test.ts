@@ -23,7 +23,10 @@ describe('checkFiles', () => {
     ['100 MB', buildSourceVideo({ sizeBytes: LIMITS.videoMaxBytes + 1 })],
     ['60 seconds', buildSourceVideo({ durationSec: 60.6 })],
   ])('rejects a file with a message that contains "%s"', (expectedText, file) => {
-    expect(checkFiles([file], maxCounts)).toEqual({ acceptedFiles: [], errorMessages: [expect.stringContaining(expectedText)] });
+    expect(checkFiles([file], maxCounts)).toEqual({
+      acceptedFiles: [],
+      errorMessages: [expect.stringContaining(expectedText)],
+    });
   });
 
   it('limits the count of each kind separately', () => {

@@ -54,11 +54,12 @@ export function MediaTile({ item, label, isCover, onPress }: MediaTileProps): Re
       )}
       {error && (
         <>
-          <View className="absolute inset-0 bg-danger opacity-90" />
-          <Icon icon={RotateCw} color="onPrimary" />
+          <View className="absolute inset-0 bg-danger opacity-60" />
+          <View className="absolute inset-0 bg-black/45" />
+          <Icon icon={RotateCw} color="onPhoto" />
           <Text
             variant="captionStrong"
-            color="onPrimary"
+            color="onPhoto"
             maxFontSizeMultiplier={1.2}
             className="pt-0.5 text-center"
           >
