@@ -34,7 +34,9 @@ async function createUserWithChickens() {
 
 defineScreenshots('search', async (context) => {
   const { t, language, openApp, captureScreen } = context;
-  const page = await openApp(await createUser({ language, displayName: 'สวนริมปิง' }), '/search');
+  await createUserWithChickens();
+  await createUser({ displayName: 'ล้านนาไก่แจ้ฟาร์มและเพื่อนบ้าน' });
+  const page = await openApp(await createUser({ language, displayName: 'ฟาร์มริมปิง' }), '/search');
   await getButton(page, /\d+ (ตัว|chickens)$/)
     .first()
     .waitFor();

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Feather from 'lucide-react-native/icons/feather';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -45,7 +46,12 @@ export function UserChickenGrid({ user, chickens, isOwnPage }: UserChickenGridPr
             {t('users.noChickens')}
           </Text>
           {isOwnPage && (
-            <Button label={t('users.addChicken')} size="small" onPress={() => router.push('/chicken/new')} />
+            <Button
+              label={t('users.addChicken')}
+              icon={Plus}
+              size="small"
+              onPress={() => router.push('/chicken/new')}
+            />
           )}
         </View>
       }
