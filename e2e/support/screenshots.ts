@@ -26,6 +26,8 @@ export function defineScreenshots(title, script) {
       async function captureScreen(page, name) {
         for (const viewport of VIEWPORTS) {
           await page.setViewportSize(viewport);
+          // A color scheme change during the re-render for the new size does not reach every component.
+          await page.waitForTimeout(ANIMATION_DURATION_MS);
           for (const colorScheme of ['dark', 'light']) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(ANIMATION_DURATION_MS);
