@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { queryClient } from '@/hooks/query/query-client';
 import { addDays, getToday } from '@/utils/dates';
 import { device, server } from '../support/environment';
 import { failWith } from '../support/fake-server';
@@ -55,7 +56,7 @@ describe('card', () => {
       ['Add to calendar', 'Open in maps', 'Propose change', 'Cancel viewing'],
     ],
     ['Expired', { startsAt: PAST_INSTANT }, ['Propose a new time']],
-    ['Past viewing', { status: 'accepted', startsAt: PAST_INSTANT }, []],
+    ['Past viewing', { status: 'accepted', startsAt: PAST_INSTANT }, ['Open in maps']],
     ['Declined', { status: 'declined' }, []],
   ])('offers the actions of the state "%s"', async (statusLabel, overrides, expectedLabels) => {
     await renderCard(overrides);
@@ -145,6 +146,27 @@ describe('proposal', () => {
       lat: 18.7883,
       lng: 98.9853,
     });
+  });
+
+  it('shows the coordinates that it read', async () => {
+    await renderProposal();
+
+    await typeText('Map pin', `18°47'17.9"N 98°59'07.1"E`);
+
+    expect(await screen.findByText('Pin at 18.788306, 98.985306')).toBeOnTheScreen();
+  });
+
+  it('becomes a new proposal when the viewing to replace was cancelled', async () => {
+    const viewing = await renderCard();
+    await pressButton('Propose change');
+    server.handleRequest('proposeViewing', failWith(409, 'viewing_already_cancelled'));
+    server.handleRequest('getViewing', () => changeStatus(viewing, 'cancelled'));
+    await sendProposal();
+    await screen.findByText('This viewing was cancelled.');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await typeText('Note', 'Another day?');
+
+    expect(await sendProposal()).not.toHaveProperty('supersedesId');
   });
 
   it('rejects a link that is not a map link', async () => {

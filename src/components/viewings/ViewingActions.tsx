@@ -75,6 +75,7 @@ export function ViewingActions({ viewing, state, otherUserName }: ViewingActions
       [calendarButton, mapsButton],
       [{ ...changeButton, variant: 'neutral' }, buildAnswerButton('cancel', 'neutral')],
     ],
+    past: [[mapsButton]],
     expired: [[{ ...changeButton, label: t('viewings.proposeNewTime') }]],
   };
 

@@ -32,6 +32,9 @@ export function ViewingForm({ header, match, supersededViewing }: ViewingFormPro
   const form = useForm({ resolver: zodResolver(buildViewingSchema()), mode: 'onTouched', defaultValues });
   const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
   const proposeViewing = useProposeViewing(match.id);
+  // If the other user ends the viewing while this form is open, the entered values become a new proposal.
+  const canSupersede = supersededViewing?.status === 'proposed' || supersededViewing?.status === 'accepted';
+  const supersedesId = canSupersede ? supersededViewing.id : undefined;
 
   function returnToChat(): void {
     disableGuard();
@@ -48,7 +51,7 @@ export function ViewingForm({ header, match, supersededViewing }: ViewingFormPro
   const submitForm = form.handleSubmit(
     (values) =>
       proposeViewing.mutate(
-        { ...toProposal(values), supersedesId: supersededViewing?.id },
+        { ...toProposal(values), supersedesId },
         { onSuccess: returnToChat, onError: showProposalError },
       ),
     // The time field takes no focus, so its error may be scrolled out of view.

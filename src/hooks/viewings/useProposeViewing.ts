@@ -19,6 +19,7 @@ export function useProposeViewing(matchId: string): UseMutationResult<Viewing, E
       return proposeViewing(matchId, { ...proposal, clientId });
     },
     meta: { isErrorShownByCaller: true },
+    onError: () => invalidateQueries(queryKeys.viewings),
     onSuccess: (viewing) => {
       cacheViewing(viewing);
       refreshMatch(matchId);
