@@ -11,7 +11,7 @@ test('liking back from the received likes creates the match', async ({ openApp }
   const [hen, rooster] = await Promise.all([createChicken(user), createRooster(otherUser)]);
   await Promise.all([likeChicken(otherUser, hen), likeChicken(userWithoutChickens, hen)]);
   const page = await openApp(user, '/matches');
-  await getText(page, 'Liked by 2 keepers').click();
+  await getText(page, '2 likes waiting').click();
   await expect(getText(page, /This keeper has no chicken yet/)).toBeVisible();
 
   await getButton(page, `Like ${rooster.name} back`).click();
@@ -23,6 +23,6 @@ test('liking back from the received likes creates the match', async ({ openApp }
   await expect(getText(page, rooster.name)).toBeVisible();
 
   await getButton(page, 'Back').click();
-  await expect(getText(page, 'Liked by 1 keeper')).toBeVisible();
+  await expect(getText(page, '1 like waiting')).toBeVisible();
   await expect(getText(page, otherUser.displayName)).toBeVisible();
 });

@@ -1,7 +1,7 @@
 export const likes = {
   title: 'Likes',
-  receivedCount_one: 'Liked by {{count}} keeper',
-  receivedCount_other: 'Liked by {{count}} keepers',
+  receivedCount_one: '{{count}} like waiting',
+  receivedCount_other: '{{count}} likes waiting',
   cardHint: 'Like back to match',
   emptyCardHint: 'Received, and chickens you liked',
   tabs: { received: 'Received', sent: 'You liked' },
