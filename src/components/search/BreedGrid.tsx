@@ -19,9 +19,7 @@ function BreedTile({ summary, onPress }: { summary: BreedSummary; onPress: () =>
     <Card aria-label={`${breedName}, ${countText}`} className="p-1.5" onPress={onPress}>
       <ChickenThumbnail cover={summary.cover} className="aspect-square rounded-field" />
       <View className="px-1 pb-1 pt-1.5">
-        <Text variant="smallHeading">
-          {breedName}
-        </Text>
+        <Text variant="smallHeading">{breedName}</Text>
         <Text variant="caption" color="muted">
           {countText}
         </Text>
