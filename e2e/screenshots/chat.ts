@@ -1,11 +1,18 @@
-import { randomUUID } from 'node:crypto';
-import { createChicken, createRooster, createUser, likeChicken, sendMessages, uploadPhoto } from '../support/api';
+import {
+  createChicken,
+  createRooster,
+  createUser,
+  likeChicken,
+  sendMessages,
+  uploadPhoto,
+} from '../support/api';
 import { attachPhoto, sendTexts, typeAndSend } from '../support/chat';
 import { getButton, getField, getText } from '../support/locators';
+import { setNotificationState } from '../support/notifications';
 import { captureLoadingAndError, defineScreenshots } from '../support/screenshots';
+import { proposeViewing } from '../support/viewings';
 
 const LONGEST_NAME = 'ฟาร์มไก่พื้นเมืองลุ่มน้ำป่าสัก';
-const DAY_MS = 86_400_000;
 
 async function createOwner(language) {
   const user = await createUser({ language, displayName: 'ล้านนาไก่แจ้ฟาร์ม' });
@@ -17,14 +24,6 @@ async function createMatch({ user, chicken }, displayName, imageName, name = '�
   const otherChicken = await createRooster(otherUser, { name, imageNames: [imageName] });
   await likeChicken(otherUser, chicken);
   return { otherUser, otherChicken, match: (await likeChicken(user, otherChicken)).match };
-}
-
-function proposeViewing(user, match) {
-  return user.callApi('POST', `/matches/${match.id}/viewings`, {
-    clientId: randomUUID(),
-    startsAt: `${new Date(Date.now() + 2 * DAY_MS).toISOString().slice(0, 10)}T03:00:00.000Z`,
-    placeName: 'สองแควฟาร์ม อ.วังทอง',
-  });
 }
 
 defineScreenshots('matches', async (context) => {
@@ -53,6 +52,7 @@ defineScreenshots('matches', async (context) => {
   await proposeViewing(active.otherUser, active.match);
   await sendTexts(active.otherUser, active.match, ['เจอกันวันเสาร์ครับ']);
   await page.goto('/matches');
+  await setNotificationState(page, { 'notification-permission': 'blocked' });
   await getText(page, 'สองแควฟาร์ม').waitFor();
   await captureScreen(page, 'matches');
 
@@ -82,7 +82,7 @@ defineScreenshots('chat', async (context) => {
   await captureScreen(page, 'chat-unmatch');
   await getButton(page, t('common.cancel')).click();
 
-  await proposeViewing(otherUser, match);
+  await proposeViewing(otherUser, match, { placeName: 'สองแควฟาร์ม อ.วังทอง' });
   await getButton(page, t('viewings.accept')).waitFor();
   await page.context().setOffline(true);
   await typeAndSend(page, 'พาแม่ไก่ไปด้วยได้ไหมคะ', t('chat.messageLabel'), t('chat.send'));
@@ -91,13 +91,19 @@ defineScreenshots('chat', async (context) => {
   await typeAndSend(page, 'น้องนั่งรถเก่งค่ะ', t('chat.messageLabel'), t('chat.send'));
   await captureScreen(page, 'chat-offline');
   await attachPhoto(page, t('chat.attachPhoto'), t('mediaPicker.chooseFromLibrary'));
+  await page.getByRole('progressbar', { name: t('mediaPicker.uploadsWhenOnline') }).waitFor();
   await captureScreen(page, 'chat-offline-photo');
 });
 
 defineScreenshots('chat with the longest texts', async (context) => {
   const { t, language, openApp, captureScreen } = context;
   const owner = await createOwner(language);
-  const { match, otherUser } = await createMatch(owner, LONGEST_NAME, 'chee-rooster-1', 'เจ้าพระยาทองแท้แห่งลุ่มน้ำน่าน');
+  const { match, otherUser } = await createMatch(
+    owner,
+    LONGEST_NAME,
+    'chee-rooster-1',
+    'เจ้าพระยาทองแท้แห่งลุ่มน้ำน่าน',
+  );
   const page = await openApp(owner.user, `/chat/${match.id}`);
   await getText(page, t('chat.emptyMessage')).waitFor();
   await captureScreen(page, 'chat-empty');

@@ -3,7 +3,11 @@ import { getSeedImagePath, sendMessages } from './api';
 import { getButton, getField } from './locators';
 
 export function sendTexts(user, match, bodies) {
-  return sendMessages(user, match, bodies.map((body) => ({ kind: 'text', body })));
+  return sendMessages(
+    user,
+    match,
+    bodies.map((body) => ({ kind: 'text', body })),
+  );
 }
 
 export async function typeAndSend(page, body, fieldLabel = 'Message', buttonLabel = 'Send') {
@@ -24,7 +28,9 @@ export async function attachPhoto(page, buttonLabel = 'Attach photo', sourceLabe
  */
 export async function restartOffline(page) {
   await page.route(`${API_URL}/**`, (route) => route.abort());
-  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false, configurable: true }));
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'onLine', { value: false, configurable: true }),
+  );
   await page.reload();
   return async () => {
     await page.unrouteAll();

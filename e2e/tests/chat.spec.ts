@@ -60,7 +60,9 @@ test('acceptance check 11: a block hides the chickens and disables both inputs',
   const { userA, userB, match } = await createMatchedUsers();
   const filters = { breed: 'khiao_lao' };
   const [chickenA, chickenB] = await Promise.all([userA, userB].map((user) => createChicken(user, filters)));
-  const pages = await Promise.all([userA, userB].map((user) => openDiscoverWithFilters(openApp, user, filters)));
+  const pages = await Promise.all(
+    [userA, userB].map((user) => openDiscoverWithFilters(openApp, user, filters)),
+  );
   const [pageA, pageB] = pages;
   await expect(getTopCard(pageA)).toContainText(chickenB.name);
   await expect(getTopCard(pageB)).toContainText(chickenA.name);
@@ -89,7 +91,9 @@ test('a photo reaches the other user and opens in the viewer', async ({ openApp 
   await expect.poll(() => countStoredFiles(pageA)).toBe(0);
 });
 
-test('a chat that was never opened works offline, and its queue survives a cold start', async ({ openApp }) => {
+test('a chat that was never opened works offline, and its queue survives a cold start', async ({
+  openApp,
+}) => {
   const { userA, userB, match } = await createMatchedUsers();
   await sendTexts(userB, match, ['Is she laying?', 'Send a photo']);
   const page = await openApp(userA, '/matches');

@@ -9,6 +9,7 @@ import { queryKeys } from '@/hooks/query/query-keys';
 import { server, startTestSession } from '../support/environment';
 import { FakeChat } from '../support/fake-chat';
 import { buildMatch, buildMessage, buildPage, MY_USER_ID } from '../support/fixtures';
+import { buildViewing } from '../support/viewings';
 
 const buildRange = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
 const buildList = (...pages) => ({ pages, pageParams: pages.map(() => undefined) });
@@ -20,12 +21,7 @@ const buildConversation = (id, day) =>
   buildMatch({ id, lastSequence: 1, lastMessageAt: `2026-01-0${day}T00:00:00.000Z` });
 
 function storeViewing(chat) {
-  const viewing = {
-    id: 'viewing-1',
-    matchId: chat.match.id,
-    status: 'proposed',
-    updatedAt: '2026-12-01T00:00:00.000Z',
-  };
+  const viewing = buildViewing(chat.match);
   const message = chat.storeMessage({ kind: 'viewing', body: null, viewing });
   return {
     message,
@@ -105,6 +101,19 @@ describe('messages', () => {
 
     expect(await syncHistory(chat.match)).toBe(true);
     expect(getSequences(chat)).toEqual([2]);
+  });
+
+  it("loads the user's own messages when every cached one was a deleted user's", async () => {
+    const chat = new FakeChat(0);
+    const ownMessage = chat.storeMessage({ senderId: MY_USER_ID });
+    chat.storeMessages(50);
+    await syncHistory(chat.match);
+    chat.messages = [ownMessage];
+    await syncHistory(chat.updateMatch({ otherUser: null }));
+
+    await queryClient.fetchQuery(getHistoryQueryOptions(chat.match.id));
+
+    expect(getSequences(chat)).toEqual([1]);
   });
 });
 

@@ -22,8 +22,7 @@ function receiveMessage(chat) {
   return { matchId: chat.match.id, messageId: message.id };
 }
 
-const scrollList = (y) =>
-  fireEvent.scroll(getList(), { nativeEvent: { contentOffset: { y } } });
+const scrollList = (y) => fireEvent.scroll(getList(), { nativeEvent: { contentOffset: { y } } });
 
 it('shows messages 1 to 61 once each after reconnecting while 61 is sent', async () => {
   const chat = await renderChat(new FakeChat(0));
@@ -73,7 +72,9 @@ it('joins the chat again after a reconnect', async () => {
 
   server.dropSockets();
 
-  await waitFor(() => expect(server.getEvents('chat:join')).toEqual([{ matchId: match.id }, { matchId: match.id }]));
+  await waitFor(() =>
+    expect(server.getEvents('chat:join')).toEqual([{ matchId: match.id }, { matchId: match.id }]),
+  );
 });
 
 it('loads older messages at the top of the list', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/hooks/query/query-client';
 import { server } from './environment';
 import { FakeChat } from './fake-chat';
@@ -10,6 +10,8 @@ export async function renderChat(chat = new FakeChat()) {
   await screen.findByText(chat.messages.at(-1)?.body ?? /You matched with/);
   await waitFor(() => expect(server.getEvents('chat:join')).toHaveLength(1));
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  // React Query notifies its components in a timeout.
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
   return chat;
 }
 

@@ -6,7 +6,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
-import { useChatHistory } from '@/hooks/chat/useChatHistory';
 import { useJoinChat } from '@/hooks/chat/useJoinChat';
 import { useMatch } from '@/hooks/matches/useMatch';
 import type { Match } from '@/types/api';
@@ -18,7 +17,6 @@ import { MessageList } from './MessageList';
 function Chat({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const history = useChatHistory(match);
   useJoinChat(match.id);
 
   return (
@@ -26,11 +24,7 @@ function Chat({ match }: { match: Match }): ReactNode {
       {/* The keyboard covers the footer's padding for the home indicator. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
         <View className="flex-1 bg-background">
-          {history.data ? (
-            <MessageList match={match} history={history.data} />
-          ) : (
-            <ChatFallback query={history} />
-          )}
+          <MessageList match={match} />
         </View>
         <ChatFooter match={match} />
       </KeyboardAvoidingView>

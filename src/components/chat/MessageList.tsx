@@ -5,13 +5,14 @@ import { FlatList, View } from 'react-native';
 import { IconButton } from '@/components/core/IconButton';
 import { SHADOWS } from '@/constants/theme';
 import { useUserId } from '@/hooks/account/useAccount';
-import type { ChatHistory } from '@/hooks/chat/chat-history';
-import { useLoadOlderMessages } from '@/hooks/chat/useChatHistory';
+import { EMPTY_HISTORY } from '@/hooks/chat/chat-history';
+import { useChatHistory, useLoadOlderMessages } from '@/hooks/chat/useChatHistory';
 import { useReadReceipt } from '@/hooks/chat/useReadReceipt';
 import { useOutboxEntries } from '@/hooks/session/session-services';
 import { selectMessageEntries } from '@/outbox/outbox-entry';
 import type { Match } from '@/types/api';
 import { buildChatRows, type ChatRow } from './chat-rows';
+import { ChatFallback } from './ChatFallback';
 import { DaySeparator } from './DaySeparator';
 import { EmptyChat } from './EmptyChat';
 import { MessageRow } from './MessageRow';
@@ -28,13 +29,16 @@ function renderRow({ item: row }: { item: ChatRow }): ReactElement {
   return <MessageRow {...row.data} />;
 }
 
-export function MessageList({ match, history }: { match: Match; history: ChatHistory }): ReactNode {
+export function MessageList({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation();
   const userId = useUserId();
   const listRef = useRef<FlatList<ChatRow>>(null);
   const [isAtLatestMessage, setIsAtLatestMessage] = useState(true);
   const entries = useOutboxEntries((allEntries) => selectMessageEntries(allEntries, match.id));
   const olderMessages = useLoadOlderMessages(match.id);
+  const query = useChatHistory(match);
+  // Unsent messages show even while the history cannot be loaded.
+  const history = query.data ?? EMPTY_HISTORY;
   const { messages, hasOlderMessages } = history;
   const rows = useMemo(
     () => buildChatRows(match, messages, entries, userId).reverse(),
@@ -52,6 +56,15 @@ export function MessageList({ match, history }: { match: Match; history: ChatHis
       olderMessages.mutate(messages[0].sequence);
   }
 
+  function renderHistoryStatus(): ReactElement | null {
+    if (!query.data && !query.isPaused)
+      return <OlderMessagesStatus error={query.error} onRetry={query.refetch} />;
+    if (hasOlderMessages)
+      return <OlderMessagesStatus error={olderMessages.error} onRetry={loadOlderMessages} />;
+    return null;
+  }
+
+  if (rows.length === 0 && !query.data) return <ChatFallback query={query} />;
   if (rows.length === 0) return !match.isReadOnly && <EmptyChat match={match} />;
 
   return (
@@ -69,11 +82,7 @@ export function MessageList({ match, history }: { match: Match; history: ChatHis
         onScroll={(event) => setIsAtLatestMessage(event.nativeEvent.contentOffset.y <= LATEST_MESSAGE_OFFSET)}
         onEndReached={() => olderMessages.isError || loadOlderMessages()}
         onEndReachedThreshold={1}
-        ListFooterComponent={
-          hasOlderMessages ? (
-            <OlderMessagesStatus error={olderMessages.error} onRetry={loadOlderMessages} />
-          ) : null
-        }
+        ListFooterComponent={renderHistoryStatus()}
       />
       {!isAtLatestMessage && (
         <View className="absolute bottom-3 right-3.5 rounded-full" style={SHADOWS.floating}>

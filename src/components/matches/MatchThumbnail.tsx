@@ -27,6 +27,7 @@ export function MatchThumbnail({ match, size }: MatchThumbnailProps): ReactNode 
           color="muted"
           numberOfLines={1}
           maxFontSizeMultiplier={1}
+          className="pb-1.5"
           style={{ fontSize: size * REMOVED_LABEL_SHARE_OF_SIZE }}
         >
           {t('matches.removedChicken')}

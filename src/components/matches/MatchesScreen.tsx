@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/core/EmptyState';
+import { Icon } from '@/components/core/Icon';
 import { PagedList } from '@/components/core/PagedList';
 import { QueryFallback } from '@/components/core/QueryFallback';
 import { Screen } from '@/components/core/Screen';
@@ -26,7 +28,17 @@ function NoConversations({ newMatches }: { newMatches: PagedQuery<MatchPage> }):
   if (!newMatches.data) return <QueryFallback query={newMatches} skeleton={SKELETON} />;
   if (hasNewMatches) {
     return (
-      <EmptyState mascot="hen" title={t('matches.noMessagesTitle')} message={t('matches.noMessagesHint')} />
+      <View className="grow items-center justify-center gap-1 py-4">
+        <View className="mb-2 rounded-full bg-tint p-4">
+          <Icon icon={MessageCircleHeart} color="primary" size={32} />
+        </View>
+        <Text variant="heading" role="heading" className="text-center">
+          {t('matches.noMessagesTitle')}
+        </Text>
+        <Text color="muted" className="text-center">
+          {t('matches.noMessagesHint')}
+        </Text>
+      </View>
     );
   }
   return (

@@ -28,7 +28,9 @@ async function fetchHistory(matchId: string): Promise<ChatHistory> {
   // Read before the requests: a sequence up to this one that they omit belongs to a deleted user's message.
   const knownSequence = findCachedMatch(matchId)?.lastSequence ?? 0;
   const cachedHistory = getCachedHistory(matchId);
-  const missedMessages = cachedHistory && (await fetchMissedMessages(matchId, cachedHistory));
+  // Removing a deleted user's messages can leave none from which to load the older ones.
+  const canContinue = cachedHistory && (cachedHistory.messages.length > 0 || !cachedHistory.hasOlderMessages);
+  const missedMessages = canContinue && (await fetchMissedMessages(matchId, cachedHistory));
 
   if (cachedHistory && missedMessages) {
     const history = getCachedHistory(matchId) ?? cachedHistory;
@@ -37,6 +39,7 @@ async function fetchHistory(matchId: string): Promise<ChatHistory> {
       knownSequence,
       missedMessages.at(-1)?.sequence ?? 0,
     );
+    if (missedMessages.length === 0 && syncedSequence === history.syncedSequence) return history;
     return addMessages({ ...history, syncedSequence }, missedMessages);
   }
 

@@ -8,7 +8,7 @@ export const chat = {
   unmatch: 'เลิกแมตช์',
   unmatchTitle: 'เลิกแมตช์กับ {{name}} ใช่ไหม',
   unmatchMessage: 'การเลิกแมตช์มีผลถาวร จะแมตช์หรือส่งข้อความหากันอีกไม่ได้ และนัดที่ยังไม่ถึงจะถูกยกเลิก',
-  emptyTitle: 'คุณแมตช์กับ {{name}} แล้ว',
+  emptyTitle: 'คุณแมตช์กับ {{name}}',
   emptyMessage: 'ทักทายหรือชวนคุยเรื่องไก่ได้เลย',
   today: 'วันนี้',
   yesterday: 'เมื่อวาน',
