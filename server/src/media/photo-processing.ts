@@ -15,7 +15,7 @@ const THUMBHASH_MAX_SIDE_PX = 64;
 
 const VARIANTS = [
   { fileName: 'full.webp', width: LIMITS.photoMaxSidePx, quality: 82 },
-  { fileName: 'card.webp', width: 960, quality: 74 },
+  { fileName: 'card.webp', width: 800, quality: 74 },
   { fileName: 'thumbnail.webp', width: 400, quality: 60 },
 ];
 

@@ -28,7 +28,7 @@ describe('photo processing', () => {
   }
 
   it.each([
-    [2000, 2500, ['1280x1600', '960x1200', '400x500']],
+    [2000, 2500, ['1280x1600', '800x1000', '400x500']],
     [320, 400, ['320x400', '320x400', '320x400']],
   ])('stores a %ix%i photo in the sizes %j', async (width, height, expectedSizes) => {
     const { metadata } = await uploadImage(createImage(width, height).jpeg());
