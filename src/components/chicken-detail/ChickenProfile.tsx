@@ -13,7 +13,7 @@ import { StatusNotice } from './StatusNotice';
 
 const PHOTO_ASPECT_RATIO = 4 / 5;
 /** Keeps the name and the breed on the first screen of a short phone. */
-const MAX_GALLERY_SHARE_OF_WINDOW_HEIGHT = 0.55;
+const MAX_GALLERY_SHARE_OF_WINDOW_HEIGHT = 0.6;
 
 export function ChickenProfile({ chicken }: { chicken: Chicken }): ReactNode {
   const { width, height } = useWindowDimensions();
@@ -30,8 +30,8 @@ export function ChickenProfile({ chicken }: { chicken: Chicken }): ReactNode {
       <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
         <ChickenGallery key={chicken.media.length} media={chicken.media} height={galleryHeight} />
         <View className="-mt-7 gap-4 rounded-t-sheet bg-surface px-5 pb-6 pt-4">
-          <ChickenOverview chicken={chicken} />
           {isOwner && <StatusNotice chicken={chicken} />}
+          <ChickenOverview chicken={chicken} />
           <DetailTabs chicken={chicken} />
         </View>
       </Animated.ScrollView>

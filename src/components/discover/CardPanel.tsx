@@ -9,10 +9,10 @@ import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { Chicken } from '@/types/api';
 import { hasLongName } from '@/utils/chicken-format';
-import { useIsShortWindow } from './useIsShortWindow';
 
 export function CardPanel({ chicken, onPress }: { chicken: Chicken; onPress: () => void }): ReactNode {
   const { photoPanel } = useThemeColors();

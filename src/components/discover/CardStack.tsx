@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSetFavorite } from '@/hooks/favorites/useFavorites';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { Chicken, SwipeAction } from '@/types/api';
 import { SwipeButtons } from './SwipeButtons';
 import { SwipeCard, type SwipeCardHandle } from './SwipeCard';
-import { useIsShortWindow } from './useIsShortWindow';
 
 interface CardStackProps {
   topCard: Chicken;

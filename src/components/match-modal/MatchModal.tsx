@@ -11,12 +11,14 @@ import { BrandBackground } from '@/components/core/BrandBackground';
 import { Button } from '@/components/core/Button';
 import { ScrollContainer } from '@/components/core/ScrollContainer';
 import { Text } from '@/components/core/Text';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { Match } from '@/types/api';
 import { MatchPhotos } from './MatchPhotos';
 
 export function MatchModal({ match, onHidden }: { match: Match; onHidden: () => void }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const [isOpen, setIsOpen] = useState(true);
   const title = t('discover.match.title');
   const closeModal = (): void => setIsOpen(false);
@@ -49,12 +51,16 @@ export function MatchModal({ match, onHidden }: { match: Match; onHidden: () => 
         <BrandBackground />
         <StatusBar style="light" />
         <ScrollContainer className="gap-3">
-          <View className="grow justify-evenly gap-5 pb-4">
+          <View className="grow justify-evenly gap-4 pb-1">
             <View>
               <Text variant="display" color="onPhoto" role="heading" className="text-center">
                 {title}
               </Text>
-              <Text variant="heading" color="onPhoto" className="text-center">
+              <Text
+                variant={isShortWindow ? 'subheading' : 'heading'}
+                color="onPhoto"
+                className="text-center"
+              >
                 {t('discover.match.message', { name: match.otherUser?.displayName })}
               </Text>
             </View>

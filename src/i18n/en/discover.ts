@@ -5,7 +5,7 @@ export const discover = {
   openDetail: 'About {{name}}',
   emptyTitle: 'No more chickens nearby — widen filters',
   emptyUnfilteredTitle: 'You’ve seen every chicken',
-  emptyMessage: 'New chickens appear here as soon as they are added.',
+  emptyMessage: 'New chickens will appear here.',
   showPassed: 'Show passed chickens again',
   noPassedChickens: 'No passed chickens to show here',
   checkForNew: 'Check for new chickens',

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const SHORT_WINDOW_HEIGHT = 740;
 
-/** In a short window the card's panel covers the lower part of the photo, so the layout is tighter. */
+/** Whether a layout that fills the window needs its compact form. */
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 }
