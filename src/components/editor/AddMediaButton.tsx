@@ -12,10 +12,11 @@ interface AddMediaButtonProps {
   /** Takes a whole row of the grid instead of one cell. */
   isWide: boolean;
   isLoading: boolean;
+  isDisabled: boolean;
   onPress: () => void;
 }
 
-export function AddMediaButton({ isWide, isLoading, onPress }: AddMediaButtonProps): ReactNode {
+export function AddMediaButton({ isWide, isLoading, isDisabled, onPress }: AddMediaButtonProps): ReactNode {
   const { t } = useTranslation();
   const colors = useThemeColors();
   return (
@@ -23,11 +24,12 @@ export function AddMediaButton({ isWide, isLoading, onPress }: AddMediaButtonPro
       <Touchable
         aria-label={t('editor.addMedia')}
         aria-busy={isLoading}
-        disabled={isLoading}
+        disabled={isLoading || isDisabled}
         onPress={onPress}
         className={clsx(
           'items-center justify-center gap-0.5 rounded-field border border-dashed border-primary bg-tint',
           isWide ? 'min-h-28 p-3' : 'aspect-[4/5]',
+ isDisabled && 'opacity-40',
         )}
       >
         {isLoading ? (

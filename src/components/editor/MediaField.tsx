@@ -18,9 +18,10 @@ interface MediaFieldProps {
   items: UploadItem[];
   uploadQueue: UploadQueue;
   picker: MediaPicker;
+  isSaving: boolean;
 }
 
-export function MediaField({ items, uploadQueue, picker }: MediaFieldProps): ReactNode {
+export function MediaField({ items, uploadQueue, picker, isSaving }: MediaFieldProps): ReactNode {
   const { t } = useTranslation();
   const actionSheet = useDisclosure();
   // A snapshot, so that the sheet keeps its content while it closes after an action.
@@ -63,7 +64,7 @@ export function MediaField({ items, uploadQueue, picker }: MediaFieldProps): Rea
         {items.length < MAX_ITEM_COUNT && (
           <AddMediaButton
             isWide={items.length === 0}
-            isLoading={picker.isPreparing}
+            isLoading={picker.isPreparing} isDisabled={isSaving}
             onPress={picker.openPicker}
           />
         )}
