@@ -67,6 +67,7 @@ defineScreenshots('editor: saved chicken', async (context) => {
   const { t, language, openApp, captureScreen } = context;
   const user = await createUser({ language });
   const chicken = await createChicken(user, {
+    name: 'ตะวัน',
     imageNames: ['daeng-rooster-1', 'daeng-rooster-2', 'daeng-rooster-3'],
     sex: 'rooster',
     breed: 'other',

@@ -29,7 +29,7 @@ export function AddMediaButton({ isWide, isLoading, isDisabled, onPress }: AddMe
         className={clsx(
           'items-center justify-center gap-0.5 rounded-field border border-dashed border-primary bg-tint',
           isWide ? 'min-h-28 p-3' : 'aspect-[4/5]',
- isDisabled && 'opacity-40',
+          isDisabled && 'opacity-40',
         )}
       >
         {isLoading ? (

@@ -64,7 +64,12 @@ export function ChickenForm({ title, initialValues, notice, ...target }: Chicken
           action={{ label: t('editor.startOver'), onPress: actions.confirmRestart }}
         />
       )}
-      <MediaField items={items} uploadQueue={uploadQueue} picker={picker} isSaving={actions.runningSaveMode !== undefined} />
+      <MediaField
+        items={items}
+        uploadQueue={uploadQueue}
+        picker={picker}
+        isSaving={actions.runningSaveMode !== undefined}
+      />
       <MainFields control={form.control} />
       <VisibilityFields control={form.control} />
       <BreederFields control={form.control} />

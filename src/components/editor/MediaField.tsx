@@ -64,7 +64,8 @@ export function MediaField({ items, uploadQueue, picker, isSaving }: MediaFieldP
         {items.length < MAX_ITEM_COUNT && (
           <AddMediaButton
             isWide={items.length === 0}
-            isLoading={picker.isPreparing} isDisabled={isSaving}
+            isLoading={picker.isPreparing}
+            isDisabled={isSaving}
             onPress={picker.openPicker}
           />
         )}

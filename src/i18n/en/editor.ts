@@ -67,8 +67,8 @@ export const editor = {
   },
   showToOthers: 'Show to others',
   switchHints: {
-    isPublished: 'Switch off to keep it as a draft that only you see',
-    isOpenForBreeding: 'Tell breeders that you’re looking for a mate for it',
+    isPublished: 'Switch off to keep a private draft',
+    isOpenForBreeding: 'Tell breeders it needs a mate',
   },
   breederDetails: 'Breeder details',
   breederDetailsHint: 'Band number, bloodline, sold or deceased',
