@@ -25,7 +25,9 @@ function waitForFirstPoll(events: WorkerEvents): Promise<unknown> {
   return new Promise((resolve, reject) => {
     events.once('job:start', resolve);
     events.once('worker:getJob:empty', resolve);
-    events.once('worker:getJob:error', ({ error }) => reject(new Error(`The first poll for jobs failed: ${String(error)}`)));
+    events.once('worker:getJob:error', ({ error }) =>
+      reject(new Error(`The first poll for jobs failed: ${String(error)}`)),
+    );
   });
 }
 
