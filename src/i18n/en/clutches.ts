@@ -24,7 +24,7 @@ export const clutches = {
   hatchedOfEggs: '{{hatchedCount}} of {{eggCount}} hatched',
   parentRequired: 'Choose a chicken, or add one by name',
   setDate: 'Date set',
-  expectedHatchDate: 'Due to hatch',
+  expectedHatchDate: 'Expected hatch',
   expectedOn: 'Due to hatch on {{date}}',
   hatchDate: 'Hatch date',
   eggsSet: 'Eggs set',
