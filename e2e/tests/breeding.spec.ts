@@ -1,5 +1,6 @@
-import { createChicken, createMatchedUsers, createUser, getSeedImagePath } from '../support/api';
+import { createChicken, createMatchedUsers, createUser } from '../support/api';
 import { getDateFromToday, openField, selectParent } from '../support/breeding';
+import { addMedia } from '../support/editor';
 import { confirmPickerValue, getButton, getField, getOption, getText, openTab } from '../support/locators';
 import { expect, test } from '../support/test';
 
@@ -24,11 +25,7 @@ async function recordHatchedClutch(page, sire, dam) {
 
 async function createFirstChickProfile(page, name) {
   await getButton(page, 'Create profile').first().click();
-  await getButton(page, 'Add photos or videos').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from library').click();
-  await (await fileChooser).setFiles(getSeedImagePath('betong-hen-2'));
-  await getButton(page, 'Use 1 photo').click();
+  await addMedia(page);
   await getField(page, 'Name').fill(name);
   await getOption(page, 'Hen').click();
   await getField(page, 'Color').fill('Gold');
