@@ -119,5 +119,8 @@ defineScreenshots('chat with the longest texts', async (context) => {
   await getButton(page, t('common.retry')).waitFor();
   await captureScreen(page, 'chat-read-only');
 
+  await getButton(page, t('common.delete')).click();
+  await getButton(page.getByRole('dialog'), t('common.delete')).click();
+  await getButton(page, t('common.retry')).waitFor({ state: 'detached' });
   await captureLoadingAndError(context, page, `/matches/${match.id}/messages`, 'chat');
 });
