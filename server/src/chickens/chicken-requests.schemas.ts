@@ -28,7 +28,7 @@ const chickenFieldsSchema = z.object({
 
 export const createChickenRequestSchema = chickenFieldsSchema
   .extend({
-    clientId: idSchema.describe('A repeated request returns the chicken that the first one created'),
+    clientId: idSchema.describe('A repeated request updates the chicken that the first one created'),
   })
   .meta({ id: 'CreateChickenRequest' });
 export type CreateChickenRequest = z.infer<typeof createChickenRequestSchema>;

@@ -19,7 +19,7 @@ export type ChickDto = z.infer<typeof chickSchema>;
 
 export const addChicksRequestSchema = z
   .object({
-    clientId: idSchema.describe('A repeated request adds no chicks'),
+    clientId: idSchema.describe('A repeated request updates the set of chicks that the first one added'),
     bandNumbers: z
       .array(bandNumberSchema)
       .min(1)

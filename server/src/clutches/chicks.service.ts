@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { Any, EntityManager } from 'typeorm';
+import { difference } from 'es-toolkit';
+import { Any, EntityManager, Not } from 'typeorm';
 import { FieldError } from '../errors/api-error.js';
 import { Chick } from './chick.entity.js';
 import type { AddChicksRequest, UpdateChickRequest } from './chicks.schemas.js';
@@ -38,9 +39,12 @@ export class ChicksService {
   ): Promise<ClutchDetailDto> {
     await this.manager.transaction(async (manager) => {
       const clutch = await lockOwnClutch(manager, ownerId, clutchId);
-      if (await manager.existsBy(Chick, { clutchId, clientId })) return;
-      await assertBandNumbersUnused(manager, clutchId, 'bandNumbers', bandNumbers);
-      const chickCount = (await manager.countBy(Chick, { clutchId })) + bandNumbers.length;
+      await manager.delete(Chick, { clutchId, clientId, bandNumber: Not(Any(bandNumbers)) });
+      const storedChicks = await manager.findBy(Chick, { clutchId, clientId });
+      const storedBandNumbers = storedChicks.map((chick) => chick.bandNumber);
+      const newBandNumbers = difference(bandNumbers, storedBandNumbers);
+      await assertBandNumbersUnused(manager, clutchId, 'bandNumbers', newBandNumbers);
+      const chickCount = (await manager.countBy(Chick, { clutchId })) + newBandNumbers.length;
       const { field, count } = getChickLimit(clutch);
       if (chickCount > count) {
         throw new FieldError(
@@ -49,7 +53,7 @@ export class ChicksService {
           `${chickCount} chicks exceed ${field}, ${count}`,
         );
       }
-      const chicks = bandNumbers.map((bandNumber) => ({ clutchId, clientId, bandNumber }));
+      const chicks = newBandNumbers.map((bandNumber) => ({ clutchId, clientId, bandNumber }));
       await manager.insert(Chick, chicks);
     });
     return this.clutches.getClutch(ownerId, clutchId);

@@ -46,7 +46,7 @@ const clutchFieldsSchema = z.object({
 export type ClutchFields = z.infer<typeof clutchFieldsSchema>;
 
 export const createClutchRequestSchema = clutchFieldsSchema
-  .extend({ clientId: idSchema.describe('A repeated request returns the clutch that the first one created') })
+  .extend({ clientId: idSchema.describe('A repeated request updates the clutch that the first one created') })
   .meta({ id: 'CreateClutchRequest' });
 export type CreateClutchRequest = z.infer<typeof createClutchRequestSchema>;
 

@@ -21,6 +21,24 @@ import type {
 /** Sorts A-9 before A-10. */
 const bandNumberCollator = new Intl.Collator('th', { numeric: true });
 
+async function applyClutchUpdate(
+  manager: EntityManager,
+  ownerId: string,
+  id: string,
+  request: UpdateClutchRequest,
+): Promise<Clutch> {
+  const storedClutch = await lockOwnClutch(manager, ownerId, id);
+  const clutch = { ...storedClutch, ...request };
+  await assertClutchIsValid(manager, ownerId, clutch, storedClutch);
+  const chickCount = await manager.countBy(Chick, { clutchId: id });
+  const { field, count } = getChickLimit(clutch);
+  if (chickCount > count) {
+    throw new FieldError('chick_count_too_high', field, `${count} is less than the clutch's ${chickCount} chicks`);
+  }
+  if (clutch.setDate !== storedClutch.setDate) await scheduleHatchReminder(manager, id, clutch.setDate);
+  return manager.save(Clutch, clutch);
+}
+
 @Injectable()
 export class ClutchesService {
   constructor(private readonly manager: EntityManager) {}
@@ -49,8 +67,8 @@ export class ClutchesService {
   async createClutch(ownerId: string, request: CreateClutchRequest): Promise<ClutchDetailDto> {
     const { id } = await this.manager.transaction(async (manager) => {
       await lockKey(manager, `clutches:${ownerId}:${request.clientId}`);
-      const existing = await manager.findOneBy(Clutch, { ownerId, clientId: request.clientId });
-      if (existing) return existing;
+      const storedClutch = await manager.findOneBy(Clutch, { ownerId, clientId: request.clientId });
+      if (storedClutch) return applyClutchUpdate(manager, ownerId, storedClutch.id, request);
       await assertClutchIsValid(manager, ownerId, request);
       const clutch = await manager.save(Clutch, { ...request, ownerId });
       await scheduleHatchReminder(manager, clutch.id, clutch.setDate);
@@ -60,22 +78,7 @@ export class ClutchesService {
   }
 
   async updateClutch(ownerId: string, id: string, request: UpdateClutchRequest): Promise<ClutchDetailDto> {
-    await this.manager.transaction(async (manager) => {
-      const stored = await lockOwnClutch(manager, ownerId, id);
-      const clutch = { ...stored, ...request };
-      await assertClutchIsValid(manager, ownerId, clutch, stored);
-      const chickCount = await manager.countBy(Chick, { clutchId: id });
-      const { field, count } = getChickLimit(clutch);
-      if (chickCount > count) {
-        throw new FieldError(
-          'chick_count_too_high',
-          field,
-          `${count} is less than the clutch's ${chickCount} chicks`,
-        );
-      }
-      await manager.save(Clutch, clutch);
-      if (clutch.setDate !== stored.setDate) await scheduleHatchReminder(manager, id, clutch.setDate);
-    });
+    await this.manager.transaction((manager) => applyClutchUpdate(manager, ownerId, id, request));
     return this.getClutch(ownerId, id);
   }
 

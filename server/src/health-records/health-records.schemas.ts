@@ -47,7 +47,7 @@ export type HealthRecordFields = z.infer<typeof healthRecordFieldsSchema>;
 
 export const createHealthRecordsRequestSchema = healthRecordFieldsSchema
   .extend({
-    clientId: idSchema.describe('A repeated request returns the records that the first one created'),
+    clientId: idSchema.describe('A repeated request updates the set of records that the first one created'),
     chickenIds: z
       .array(idSchema)
       .min(1)

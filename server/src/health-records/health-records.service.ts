@@ -84,11 +84,11 @@ export class HealthRecordsService {
   ): Promise<HealthRecordBatchDto> {
     await this.manager.transaction(async (manager) => {
       await lockKey(manager, `health-records:${ownerId}:${clientId}`);
-      if (await manager.existsBy(HealthRecord, { ownerId, clientId })) return;
       await assertOwnsChickens(manager, ownerId, chickenIds);
       assertDatesAreValid(fields);
       const records = chickenIds.map((chickenId) => ({ ...fields, ownerId, clientId, chickenId }));
-      await manager.insert(HealthRecord, records);
+      await manager.delete(HealthRecord, { ownerId, clientId, chickenId: Not(Any(chickenIds)) });
+      await manager.upsert(HealthRecord, records, ['ownerId', 'clientId', 'chickenId']);
       await scheduleHealthReminder(manager, ownerId, fields);
     });
     const query = selectHealthRecords(this.manager, ownerId).andWhere({ clientId });

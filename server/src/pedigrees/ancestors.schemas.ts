@@ -11,7 +11,7 @@ const ancestorFieldsSchema = z.object({
 
 export const createAncestorRequestSchema = ancestorFieldsSchema
   .extend({
-    clientId: idSchema.describe('A repeated request returns the ancestor that the first one created'),
+    clientId: idSchema.describe('A repeated request updates the ancestor that the first one created'),
     sex: parentSexSchema,
   })
   .meta({ id: 'CreateAncestorRequest' });

@@ -7,7 +7,7 @@ import { lockKey } from '../database/advisory-locks.js';
 import { ApiError, NotFoundError } from '../errors/api-error.js';
 import { Ancestor } from './ancestor.entity.js';
 import type { AncestorsQuery, CreateAncestorRequest, UpdateAncestorRequest } from './ancestors.schemas.js';
-import { lockLineage } from './lineage-rules.js';
+import { assertHasNoOffspring, lockLineage } from './lineage-rules.js';
 import { applyNodeFilters, getNodeById, selectOwnNodes } from './nodes.queries.js';
 import { ParentLink } from './parent-link.entity.js';
 import { type NodeRow, toAncestorDto } from './pedigrees.mappers.js';
@@ -20,6 +20,21 @@ async function lockOwnAncestor(manager: EntityManager, ownerId: string, id: stri
   });
   if (!ancestor) throw new NotFoundError('Ancestor', id);
   return ancestor;
+}
+
+async function applyAncestorUpdate(
+  manager: EntityManager,
+  ownerId: string,
+  id: string,
+  request: Partial<CreateAncestorRequest>,
+): Promise<Ancestor> {
+  const storedAncestor = await lockOwnAncestor(manager, ownerId, id);
+  const ancestor = { ...storedAncestor, ...request };
+  if (ancestor.sex !== storedAncestor.sex) {
+    await lockLineage(manager);
+    await assertHasNoOffspring(manager, storedAncestor);
+  }
+  return manager.save(Ancestor, ancestor);
 }
 
 @Injectable()
@@ -41,12 +56,12 @@ export class AncestorsService {
   async createAncestor(ownerId: string, request: CreateAncestorRequest): Promise<AncestorDto> {
     const { id } = await this.manager.transaction(async (manager) => {
       await lockKey(manager, `ancestors:${ownerId}`);
-      const existing = await manager.findOneBy(Ancestor, { ownerId, clientId: request.clientId });
-      if (existing) return existing;
+      const storedAncestor = await manager.findOneBy(Ancestor, { ownerId, clientId: request.clientId });
+      if (storedAncestor) return applyAncestorUpdate(manager, ownerId, storedAncestor.id, request);
       if ((await manager.countBy(Ancestor, { ownerId })) >= LIMITS.ancestorsPerUser) {
         throw new ApiError(
           'ancestor_limit_reached',
-          `A user has at most ${LIMITS.ancestorsPerUser} ancestors`,
+          `A user can have at most ${LIMITS.ancestorsPerUser} ancestors`,
         );
       }
       return manager.save(Ancestor, { ...request, ownerId });
@@ -55,10 +70,7 @@ export class AncestorsService {
   }
 
   async updateAncestor(ownerId: string, id: string, request: UpdateAncestorRequest): Promise<AncestorDto> {
-    await this.manager.transaction(async (manager) => {
-      const ancestor = await lockOwnAncestor(manager, ownerId, id);
-      await manager.save(Ancestor, { ...ancestor, ...request });
-    });
+    await this.manager.transaction((manager) => applyAncestorUpdate(manager, ownerId, id, request));
     return this.getAncestor(ownerId, id);
   }
 

@@ -12,14 +12,15 @@ export async function lockLineage(manager: EntityManager): Promise<void> {
   await lockKey(manager, 'lineage');
 }
 
-async function assertHasNoOffspring(manager: EntityManager, { id, sex }: EditedChicken): Promise<void> {
+/** Needs the lineage lock. Rejects a change of sex for a chicken or a name-only ancestor that is a parent. */
+export async function assertHasNoOffspring(manager: EntityManager, { id, sex }: Pick<Chicken, 'id' | 'sex'>): Promise<void> {
   const hasOffspring = await manager
     .createQueryBuilder(ParentLink, 'link')
     .where({ parentId: id, status: 'confirmed' })
     .andWhere(LINK_IN_USE_CONDITION)
     .getExists();
   if (hasOffspring) {
-    throw new FieldError('parent_wrong_sex', 'sex', `Chicken ${id} has offspring, so it must stay a ${sex}`);
+    throw new FieldError('parent_wrong_sex', 'sex', `Expected ${sex}, because ${id} has offspring`);
   }
 }
 

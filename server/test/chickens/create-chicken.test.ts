@@ -48,6 +48,32 @@ describe('POST /chickens', () => {
     expect(new Set(responses.map(({ body }) => body.id)).size).toBe(1);
   });
 
+  it('applies the edited fields and media of a repeated request', async () => {
+    const clientId = randomUUID();
+    const { id, media } = await createChicken(app, owner, { clientId });
+    const mediaIds = [...(await insertUploadIds(app, owner, 1)), media[0].id];
+
+    const chicken = await createChicken(app, owner, { clientId, name: 'มะลิ', isPublished: false, mediaIds });
+
+    expect(chicken).toMatchObject({ id, name: 'มะลิ', status: 'draft', media: mediaIds.map((id) => ({ id })) });
+  });
+
+  it('keeps a hidden chicken hidden for a repeated request', async () => {
+    const clientId = randomUUID();
+    const { id } = await createChicken(app, owner, { clientId });
+    await app.manager.update(Chicken, id, { status: 'hidden' });
+
+    expect(await createChicken(app, owner, { clientId })).toMatchObject({ id, status: 'hidden' });
+  });
+
+  it("creates a new chicken for a deleted chicken's clientId", async () => {
+    const clientId = randomUUID();
+    const deletedChicken = await createChicken(app, owner, { clientId });
+    await owner.delete(`/chickens/${deletedChicken.id}`).expect(204);
+
+    expect((await createChicken(app, owner, { clientId })).id).not.toBe(deletedChicken.id);
+  });
+
   it.each([
     ['name', { name: ' ' }],
     ['name', { name: 'ก'.repeat(31) }],

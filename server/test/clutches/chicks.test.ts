@@ -45,6 +45,15 @@ describe('chicks', () => {
     expect(getBandNumbers(await postChicks(owner, clutch, ['B-1'], clientId))).toEqual(['A-9', 'B-1']);
   });
 
+  it('follow the edited band numbers of a repeated request', async () => {
+    const clientId = randomUUID();
+    await postChicks(owner, clutch, ['B-1', 'B-2'], clientId).expect(201);
+
+    const response = await postChicks(owner, clutch, ['B-2', 'B-3'], clientId).expect(201);
+
+    expect(getBandNumbers(response)).toEqual(['A-9', 'B-2', 'B-3']);
+  });
+
   it.each([
     [['A-9'], 'band_number_taken'],
     [['1', '๑'], 'validation_failed'],

@@ -42,6 +42,14 @@ describe('POST /clutches', () => {
     expect(getItemIds(await owner.get('/clutches'))).toEqual([clutch.id]);
   });
 
+  it('applies the edited values of a repeated request', async () => {
+    const clientId = randomUUID();
+    const { id } = await createClutch(owner, sire, dam, { clientId });
+    const fields = { setDate: getRelativeDate(-2), eggCount: 12 };
+
+    expect(await createClutch(owner, sire, dam, { clientId, ...fields })).toMatchObject({ id, ...fields });
+  });
+
   it.each([
     [{ eggCount: 0 }, ['validation_failed', 'eggCount']],
     [{ fertileCount: 11 }, ['fertile_count_too_high', 'fertileCount']],

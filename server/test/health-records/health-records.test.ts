@@ -41,6 +41,26 @@ describe('POST /health-records', () => {
     expect(await listRecords()).toHaveLength(1);
   });
 
+  it('applies the edited values of a repeated request', async () => {
+    const clientId = randomUUID();
+    const { id } = await createHealthRecord(owner, chicken, { clientId, note: 'หยอดตา' });
+    const fields = { type: 'deworming', note: null, nextDueDate: getRelativeDate(30) };
+
+    await createHealthRecord(owner, chicken, { clientId, ...fields });
+
+    expect(await listRecords()).toMatchObject([{ id, ...fields }]);
+  });
+
+  it('applies the edited chickenIds of a repeated request', async () => {
+    const clientId = randomUUID();
+    const otherChicken = await insertChicken(app, owner);
+    await createHealthRecord(owner, chicken, { clientId });
+
+    const { body } = await postHealthRecords(owner, [otherChicken], { clientId }).expect(201);
+
+    expect(body.items).toMatchObject([{ chickenId: otherChicken.id }]);
+  });
+
   it("creates nothing if one chicken is another user's", async () => {
     await postHealthRecords(owner, [chicken, await insertChicken(app, otherUser)]).expect(404);
 

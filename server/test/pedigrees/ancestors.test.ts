@@ -4,7 +4,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
 import { Ancestor } from '../../src/pedigrees/ancestor.entity.js';
 import { ParentLink } from '../../src/pedigrees/parent-link.entity.js';
-import { createAncestor, createClutch, insertHen, listPages, setParents } from '../support/breeding.js';
+import { createAncestor, createClutch, getRejection, insertHen, listPages, setParents } from '../support/breeding.js';
 import { createUser } from '../support/factories.js';
 import { getItemIds } from '../support/http-client.js';
 import { useTestApp } from '../support/test-app.js';
@@ -31,6 +31,24 @@ it('creates one ancestor for concurrent requests with one clientId', async () =>
   const [first, second] = await Promise.all([createAncestor(owner, request), createAncestor(owner, request)]);
 
   expect(second).toEqual(first);
+});
+
+it('applies the edited values of a repeated request', async () => {
+  const request = buildRequest();
+  const { id } = await createAncestor(owner, request);
+  const fields = { name: 'พ่อดำ', sex: 'rooster', bandNumber: 'B-2' };
+
+  expect(await createAncestor(owner, { ...request, ...fields })).toMatchObject({ id, ...fields });
+});
+
+it("rejects a repeated request that changes a parent's sex", async () => {
+  const request = buildRequest();
+  const dam = await createAncestor(owner, request);
+  await setParents(owner, ancestor, { damId: dam.id }).expect(200);
+
+  const response = await owner.post('/ancestors', { ...request, sex: 'rooster' });
+
+  expect(getRejection(response)).toEqual(['parent_wrong_sex', 'sex']);
 });
 
 it('renames an ancestor and keeps the omitted band number', async () => {
