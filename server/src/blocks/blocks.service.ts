@@ -8,11 +8,15 @@ import { MatchEvents } from '../matches/match-events.service.js';
 import { Match } from '../matches/match.entity.js';
 import { User } from '../users/user.entity.js';
 import { toUserSummaryDto, type UserSummaryRow } from '../users/users.mappers.js';
+import { buildUserKnownCondition, buildUserSummaryJson } from '../users/users.queries.js';
 import { cancelFutureViewings } from '../viewings/cancel-future-viewings.js';
 import { Block } from './block.entity.js';
 import type { BlockedUserPageDto } from './blocks.schemas.js';
 
-type BlockedUserRow = UserSummaryRow & { blockedAt: Date };
+interface BlockedUserRow {
+  user: UserSummaryRow;
+  blockedAt: Date;
+}
 
 @Injectable()
 export class BlocksService {
@@ -24,29 +28,28 @@ export class BlocksService {
   async getBlockedUserPage(blockerId: string, { cursor }: PageQuery): Promise<BlockedUserPageDto> {
     const query = this.manager
       .createQueryBuilder(Block, 'block')
-      .innerJoin(User, 'blocked', `blocked.id = block.blockedId AND blocked.status <> 'deletion_requested'`)
-      .select('blocked.id', 'id')
-      .addSelect('blocked.displayName', 'displayName')
-      .addSelect('blocked.province', 'province')
-      .addSelect('blocked.avatarMediaId', 'avatarMediaId')
+      .innerJoin(User, 'blocked', `blocked.id = block.blockedId AND blocked.status = 'active'`)
+      .select(buildUserSummaryJson('blocked'), 'user')
       .addSelect('block.createdAt', 'blockedAt')
       .where({ blockerId });
     const [totalCount, rows] = await Promise.all([
       query.clone().getCount(),
       paginateNewestFirst(query, ['block.createdAt', 'block.blockedId'], cursor).getRawMany<BlockedUserRow>(),
     ]);
-    return { ...buildPage(rows, toUserSummaryDto, (row) => [row.blockedAt, row.id]), totalCount };
+    const page = buildPage(rows, (row) => toUserSummaryDto(row.user), (row) => [row.blockedAt, row.user.id]);
+    return { ...page, totalCount };
   }
 
-  /** A user whom `blockedId` already blocks can block in return: a refusal would reveal that block. */
+  /** Accepts only a user whom the blocker can already see, because the list of blocks shows names and avatars. */
   async blockUser(blockerId: string, blockedId: string): Promise<void> {
     if (blockedId === blockerId)
       throw new FieldError('validation_failed', 'userId', `${blockedId} is the caller`);
-    const userExists = await this.manager.existsBy(User, {
-      id: blockedId,
-      status: Not('deletion_requested'),
-    });
-    if (!userExists) throw new NotFoundError('User', blockedId);
+    const isKnownUser = await this.manager
+      .createQueryBuilder(User, 'blocked')
+      .where({ id: blockedId, status: Not('deletion_requested') })
+      .andWhere(buildUserKnownCondition('blocked'), { viewerId: blockerId })
+      .getExists();
+    if (!isKnownUser) throw new NotFoundError('User', blockedId);
 
     const { match, cancelledViewings } = await this.manager.transaction(async (manager) => {
       // The pair lock waits for a like that creates the match, and the row lock for a viewing proposal.

@@ -4,6 +4,7 @@ import { NotFoundError } from '../errors/api-error.js';
 import { buildMatchOpenCondition } from '../matches/match-access.js';
 import { buildMediaJson } from '../media/media.queries.js';
 import { User } from '../users/user.entity.js';
+import { buildUserSummaryJson } from '../users/users.queries.js';
 import type { NodeKind, NodeRow } from './pedigrees.mappers.js';
 import type { NodeFilters } from './pedigrees.schemas.js';
 
@@ -19,11 +20,6 @@ const NODES_TABLE = `(
   SELECT id, 'ancestor'::text, owner_id, name, sex::text, band_number, created_at,
     'active'::text, NULL::text, NULL::text, NULL::date, NULL::text
   FROM ancestors)`;
-
-export function buildUserSummaryJson(alias: string): string {
-  return `json_build_object('id', ${alias}.id, 'displayName', ${alias}.display_name,
-    'province', ${alias}.province, 'avatarMediaId', ${alias}.avatar_media_id)`;
-}
 
 const NODE_JSON = `json_build_object('kind', node.kind, 'id', node.id, 'name', node.name, 'sex', node.sex,
   'bandNumber', node.band_number, 'breed', node.breed, 'breedOther', node.breed_other,

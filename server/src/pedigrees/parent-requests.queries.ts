@@ -2,7 +2,7 @@ import type { EntityManager, SelectQueryBuilder } from 'typeorm';
 import { buildUserVisibleCondition } from '../common/visibility.js';
 import { User } from '../users/user.entity.js';
 import type { UserSummaryRow } from '../users/users.mappers.js';
-import { buildUserSummaryJson } from './nodes.queries.js';
+import { buildUserSummaryJson } from '../users/users.queries.js';
 import { ParentLink } from './parent-link.entity.js';
 import { LINK_IN_USE_CONDITION } from './parent-links.queries.js';
 

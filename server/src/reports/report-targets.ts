@@ -1,18 +1,15 @@
 import type { EntityManager } from 'typeorm';
 import { getChickenById, selectVisibleChickens } from '../chickens/chickens.queries.js';
-import { buildUserVisibleCondition } from '../common/visibility.js';
 import { FieldError, NotFoundError } from '../errors/api-error.js';
 import { User } from '../users/user.entity.js';
+import { buildUserKnownCondition } from '../users/users.queries.js';
 import type { Report } from './report.entity.js';
 import type { CreateReportRequest } from './reports.schemas.js';
 
 type ReportTarget = Pick<Report, 'userId' | 'chickenId'>;
 
 /** Wider than the visibility rule: a block, an unmatch or a pending deletion must not prevent a report. */
-const REPORTABLE_USER_CONDITION = `(${buildUserVisibleCondition('target')}
-    OR EXISTS (SELECT 1 FROM blocks WHERE blocker_id = :viewerId AND blocked_id = target.id)
-    OR EXISTS (SELECT 1 FROM matches
-      WHERE user_a_id = least(target.id, :viewerId) AND user_b_id = greatest(target.id, :viewerId)))
+const REPORTABLE_USER_CONDITION = `${buildUserKnownCondition('target')}
   AND (target.status <> 'deletion_requested'
     OR EXISTS (SELECT 1 FROM account_deletions WHERE account_id = target.id))`;
 

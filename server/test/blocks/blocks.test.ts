@@ -37,6 +37,30 @@ describe('PUT /blocks/:userId', () => {
     expect(Object.keys(body.fields)).toEqual(['userId']);
   });
 
+  it('can be repeated', async () => {
+    const [user, blockedUser] = await createUsers(2);
+    await user.put(`/blocks/${blockedUser.id}`).expect(204);
+
+    await user.put(`/blocks/${blockedUser.id}`).expect(204);
+  });
+
+  it('accepts a matched user who blocks the caller', async () => {
+    const { userA, userB } = await createMatchedUsers(app);
+    await insertBlock(app, userB, userA);
+
+    await userA.put(`/blocks/${userB.id}`).expect(204);
+  });
+
+  it.each([
+    ['blocks the caller', (user, otherUser) => insertBlock(app, otherUser, user)],
+    ['is suspended', (_user, otherUser) => setUserStatus(app, otherUser, 'hidden')],
+  ])('answers 404 for a user who was never matched and %s', async (_condition, hideOtherUser) => {
+    const [user, otherUser] = await createUsers(2);
+    await hideOtherUser(user, otherUser);
+
+    await user.put(`/blocks/${otherUser.id}`).expect(404);
+  });
+
   it('answers 404 for an unknown or a deleted user', async () => {
     const [user, deletedUser] = await createUsers(2);
     await setUserStatus(app, deletedUser, 'deletion_requested');
@@ -94,6 +118,14 @@ describe('GET /blocks', () => {
       nextCursor: null,
       totalCount: 1,
     });
+  });
+
+  it('omits a suspended user', async () => {
+    const [user, blockedUser] = await createUsers(2);
+    await insertBlock(app, user, blockedUser);
+    await setUserStatus(app, blockedUser, 'hidden');
+
+    expect((await user.get('/blocks')).body).toMatchObject({ items: [], totalCount: 0 });
   });
 
   it('pages newest first, with the same totalCount on each page', async () => {
