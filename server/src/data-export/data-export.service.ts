@@ -1,11 +1,13 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { omit } from 'es-toolkit';
-import { createReadStream } from 'node:fs';
+import { open } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { EntityManager, MoreThan, type ObjectLiteral } from 'typeorm';
+import { ignoreMissingFile } from '../media/ignore-missing-file.js';
 import { MediaStorage } from '../media/media-storage.service.js';
 import { Media } from '../media/media.entity.js';
+import { getFullSizeFileName } from '../media/media.mappers.js';
 import { RateLimiter } from '../rate-limits/rate-limiter.service.js';
 import { createZipStream, type ZipEntry } from './create-zip-stream.js';
 import { EXPORTED_TABLES, type ExportedTable } from './exported-tables.js';
@@ -14,6 +16,8 @@ const BATCH_SIZE = 1000;
 
 @Injectable()
 export class DataExportService {
+  private readonly logger = new Logger(DataExportService.name);
+
   constructor(
     private readonly manager: EntityManager,
     private readonly rateLimiter: RateLimiter,
@@ -22,31 +26,35 @@ export class DataExportService {
 
   async createArchive(userId: string): Promise<Readable> {
     await this.rateLimiter.consumePoints('exportsPerDay', userId);
+    return createZipStream(this.generateEntries(userId));
+  }
+
+  private async *generateEntries(userId: string): AsyncGenerator<ZipEntry> {
+    for (const table of EXPORTED_TABLES) {
+      yield {
+        path: `${this.manager.getRepository(table.entity).metadata.tableName}.json`,
+        compress: true,
+        source: Readable.from(this.generateJson(table, userId), { objectMode: false }),
+      };
+    }
+    yield* this.generateMediaEntries(userId);
+  }
+
+  /** Skips a missing file: the user or a job can delete media during the download. */
+  private async *generateMediaEntries(userId: string): AsyncGenerator<ZipEntry> {
     const uploads = await this.manager.find(Media, {
       select: { id: true, kind: true },
       where: { uploaderId: userId, uploadState: 'uploaded' },
     });
-    return createZipStream([
-      ...EXPORTED_TABLES.map((table) => this.buildTableEntry(table, userId)),
-      ...uploads.map((media) => this.buildMediaEntry(media)),
-    ]);
-  }
-
-  private buildTableEntry(table: ExportedTable, userId: string): ZipEntry {
-    return {
-      path: `${this.manager.getRepository(table.entity).metadata.tableName}.json`,
-      compress: true,
-      openSource: () => Readable.from(this.generateJson(table, userId), { objectMode: false }),
-    };
-  }
-
-  private buildMediaEntry({ id, kind }: Pick<Media, 'id' | 'kind'>): ZipEntry {
-    const fileName = kind === 'video' ? 'video.mp4' : 'full.webp';
-    return {
-      path: `media/${id}${path.extname(fileName)}`,
-      compress: false,
-      openSource: () => createReadStream(this.storage.getFilePath(id, fileName)),
-    };
+    for (const { id, kind } of uploads) {
+      const fileName = getFullSizeFileName(kind);
+      const fileHandle = await open(this.storage.getFilePath(id, fileName)).catch(ignoreMissingFile);
+      if (!fileHandle) {
+        this.logger.warn(`The export omits media ${id}: ${fileName} does not exist`);
+        continue;
+      }
+      yield { path: `media/${id}${path.extname(fileName)}`, compress: false, source: fileHandle.createReadStream() };
+    }
   }
 
   /** Yields a JSON array with one record on each line. */

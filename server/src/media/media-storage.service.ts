@@ -2,6 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { SETTINGS, type Settings } from '../config/settings.js';
+import { ignoreMissingFile } from './ignore-missing-file.js';
 import type { MediaFileName } from './media.schemas.js';
 
 /** The layout of the media directory: `<first two characters of the id>/<id>/<file name>`, and `tmp/`. */
@@ -44,8 +45,9 @@ export class MediaStorage {
     const temporaryRoot = await this.ensureTemporaryRoot();
     for (const name of await readdir(temporaryRoot)) {
       const directory = path.join(temporaryRoot, name);
-      const { mtime } = await stat(directory);
-      if (mtime < modifiedBefore) await rm(directory, { recursive: true, force: true });
+      // A running upload can remove its directory after readdir.
+      const stats = await stat(directory).catch(ignoreMissingFile);
+      if (stats && stats.mtime < modifiedBefore) await rm(directory, { recursive: true, force: true });
     }
   }
 

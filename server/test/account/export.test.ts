@@ -1,12 +1,12 @@
 import { difference } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 import { once } from 'node:events';
-import { PassThrough } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import { createZipStream } from '../../src/data-export/create-zip-stream.js';
-import { signIn } from '../support/factories.js';
-import { downloadFile } from '../support/media.js';
+import { createUser, insertUpload, signIn } from '../support/factories.js';
+import { downloadFile, uploadPhoto } from '../support/media.js';
 import { reportUser } from '../support/moderation.js';
 import { createScenario } from '../support/scenario.js';
 import { listTables } from '../support/tables.js';
@@ -37,6 +37,7 @@ async function downloadArchive(user) {
 }
 
 const readRecords = (archive, table) => JSON.parse(strFromU8(archive[`${table}.json`]));
+const listMediaPaths = (archive) => Object.keys(archive).filter((name) => name.startsWith('media/'));
 const listArchivedTables = (archive) =>
   Object.keys(archive).flatMap((name) => name.match(/^(\w+)\.json$/)?.[1] ?? []);
 
@@ -74,12 +75,16 @@ describe('GET /me/export', () => {
 
     const photos = [user.avatar, hen.media[0], youngHen.media[0], chatImage, unattachedPhoto];
     const expectedPaths = [`media/${video.id}.mp4`, ...photos.map(({ id }) => `media/${id}.webp`)];
-    expect(
-      Object.keys(archive)
-        .filter((name) => name.startsWith('media/'))
-        .sort(),
-    ).toEqual(expectedPaths.sort());
+    expect(listMediaPaths(archive).sort()).toEqual(expectedPaths.sort());
     expect(Buffer.from(archive[`media/${video.id}.mp4`])).toEqual(await downloadFile(app, video.url));
+  });
+
+  it('omits a missing file and keeps the others', async () => {
+    const user = await createUser(app);
+    await insertUpload(app, user);
+    const photo = await uploadPhoto(user);
+
+    expect(listMediaPaths(await downloadArchive(user))).toEqual([`media/${photo.id}.webp`]);
   });
 
   it('has no credential and nothing that another user wrote', async () => {
@@ -126,7 +131,7 @@ describe('createZipStream', () => {
   /** Resolves once the archive is reading a source that has not ended. */
   async function openArchive() {
     const source = new PassThrough();
-    const archive = createZipStream([{ path: 'video.mp4', compress: false, openSource: () => source }]);
+    const archive = createZipStream(Readable.from([{ path: 'video.mp4', compress: false, source }]));
     await once(source, 'resume');
     return { source, archive };
   }

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
-import { mkdir, readdir, utimes } from 'node:fs/promises';
+import { mkdir, readdir, symlink, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { MediaStorage } from '../../src/media/media-storage.service.js';
 import { Media } from '../../src/media/media.entity.js';
 import { createChicken } from '../support/chickens.js';
 import { createUser } from '../support/factories.js';
@@ -42,5 +43,14 @@ describe('remove_abandoned_uploads', () => {
     await runScheduledJob(app, 'remove_abandoned_uploads');
 
     expect(await readdir(temporaryRoot)).toEqual(['recent']);
+  });
+
+  it('skips a temporary directory that is removed during the scan', async () => {
+    const temporaryRoot = path.join(app.settings.MEDIA_DIRECTORY, 'tmp');
+    await mkdir(temporaryRoot, { recursive: true });
+    // readdir lists a dangling symbolic link, and stat fails on it with ENOENT.
+    await symlink('missing', path.join(temporaryRoot, 'removed'));
+
+    await expect(app.nest.get(MediaStorage).removeTemporaryDirectories(new Date())).resolves.toBeUndefined();
   });
 });
