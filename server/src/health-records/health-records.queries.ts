@@ -2,8 +2,10 @@ import type { EntityManager, SelectQueryBuilder } from 'typeorm';
 import { Chicken } from '../chickens/chicken.entity.js';
 import { HealthRecord, type HealthRecordType } from './health-record.entity.js';
 
+/** The type `other` covers any treatment, so the note identifies which one a record repeats. */
 const SUPERSEDED_CONDITION = `EXISTS (SELECT 1 FROM health_records newer
   WHERE newer.chicken_id = record.chicken_id AND newer.type = record.type
+    AND (record.type <> 'other' OR normalize_search_text(newer.note) = normalize_search_text(record.note))
     AND (newer.date, newer.created_at, newer.id) > (record.date, record.created_at, record.id))`;
 
 /** Its raw rows are `HealthRecordDto`. */
@@ -43,7 +45,7 @@ export function selectDueGroups(manager: EntityManager, ownerId: string): Select
     .select(REMINDER_ID_EXPRESSION, 'reminderId')
     .addSelect('record.type', 'type')
     .addSelect(`to_char(record.next_due_date, 'YYYY-MM-DD')`, 'dueDate')
-    .addSelect('count(*)::int', 'chickenCount')
+    .addSelect('count(DISTINCT chicken.id)::int', 'chickenCount')
     .addSelect('(array_agg(chicken.id ORDER BY chicken.created_at, chicken.id))[1]', 'firstChickenId')
     .addSelect('(array_agg(chicken.name ORDER BY chicken.created_at, chicken.id))[1]', 'firstChickenName')
     .where({ ownerId })

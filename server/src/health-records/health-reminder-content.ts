@@ -33,6 +33,6 @@ export function buildHealthReminderContent(
   return {
     title: TITLES[type][language],
     body: chickenCount === 1 ? firstChickenName : formatChickenList(firstChickenName, chickenCount - 1),
-    path: `/chicken/${firstChickenId}`,
+    path: `/chicken/${firstChickenId}?tab=health`,
   };
 }

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createHealthRecord, getRelativeDate, postHealthRecords } from '../support/breeding.js';
 import { createUser, insertChicken } from '../support/factories.js';
 import { listJobs, runJobs } from '../support/jobs.js';
@@ -40,7 +40,7 @@ it('is one reminder for 50 chickens', async () => {
     channel: 'records',
     title: 'วันนี้ถึงกำหนดทำวัคซีนนิวคาสเซิล',
     body: 'มะลิ และอีก 49 ตัว',
-    path: `/chicken/${chicken.id}`,
+    path: `/chicken/${chicken.id}?tab=health`,
   };
 
   expect(await listReminders()).toMatchObject([expected]);
@@ -83,4 +83,29 @@ it.each([
   await createHealthRecord(owner, chicken, fields);
 
   expect(await sendDuePushes()).toHaveLength(1);
+});
+
+describe('of the type other', () => {
+  beforeEach(() => owner.patch(`/health-records/${record.id}`, { type: 'other', note: 'Vitamin B' }).expect(200));
+
+  const createNewerRecord = (fields) =>
+    createHealthRecord(owner, chicken, { type: 'other', date: getRelativeDate(0), ...fields });
+
+  it.each(['ยากำจัดไร', null])('is kept after a newer record with the note %j', async (note) => {
+    await createNewerRecord({ note });
+
+    expect(await sendDuePushes()).toHaveLength(1);
+  });
+
+  it('is skipped after a newer record with the same note', async () => {
+    await createNewerRecord({ note: 'vitamin b' });
+
+    expect(await sendDuePushes()).toEqual([]);
+  });
+
+  it('counts a chicken with two due records once', async () => {
+    await createNewerRecord({ note: 'ยากำจัดไร', nextDueDate });
+
+    expect(await listReminders()).toMatchObject([{ body: 'มะลิ' }]);
+  });
 });
