@@ -6,10 +6,10 @@ export function buildLinkCountsCondition(viewerId = ':viewerId'): string {
   return `(link.status = 'confirmed' OR link.child_owner_id = ${viewerId})`;
 }
 
-/** False for the link of a deleted chicken without offspring, which no pedigree shows. */
+/** False for the link of a deleted chicken without confirmed offspring. Such a link restricts no edit. */
 export const LINK_IN_USE_CONDITION = `NOT EXISTS (SELECT 1 FROM chickens child
   WHERE child.id = link.child_id AND child.status = 'deleted'
-    AND NOT EXISTS (SELECT 1 FROM parent_links WHERE parent_id = child.id))`;
+    AND NOT EXISTS (SELECT 1 FROM parent_links WHERE parent_id = child.id AND parent_links.status = 'confirmed'))`;
 
 export type AncestryLink = Pick<ParentLink, 'childId' | 'parentId' | 'status'>;
 
@@ -40,8 +40,9 @@ const HATCH_DATE_BOUNDS = {
 };
 
 /**
- * Returns a bound that a node's relatives set for its hatch date. A name-only ancestor has no date,
- * so the traversal continues through it. A null `viewerId` follows confirmed links only.
+ * Returns a bound that a node's relatives set for its hatch date. A name-only ancestor has no date, and the purge
+ * erases that of a deleted user's chicken, so the traversal continues through both.
+ * A null `viewerId` follows confirmed links only.
  */
 export async function findHatchDateBound(
   manager: EntityManager,
@@ -54,7 +55,8 @@ export async function findHatchDateBound(
     `WITH RECURSIVE relatives (id, hatch_date) AS (
        SELECT $1::uuid, NULL::date
        UNION
-       SELECT link.${to}, (SELECT hatch_date FROM chickens WHERE id = link.${to})
+       SELECT link.${to}, (SELECT chickens.hatch_date FROM chickens JOIN users owner ON owner.id = chickens.owner_id
+         WHERE chickens.id = link.${to} AND owner.status <> 'deletion_requested')
        FROM relatives JOIN parent_links link ON link.${from} = relatives.id
        WHERE relatives.hatch_date IS NULL AND ${buildLinkCountsCondition('$2')} AND ${LINK_IN_USE_CONDITION}
      )

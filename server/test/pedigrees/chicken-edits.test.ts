@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { runPurge } from '../support/accounts.js';
 import {
   confirmPendingRequests,
   getRejection,
@@ -22,6 +23,14 @@ beforeEach(async () => {
 describe('PATCH /chickens/:id with a pending link', () => {
   it("does not restrict the parent's owner", async () => {
     await updateSire({ sex: 'hen', hatchDate: '2026-04-01' }).expect(200);
+  });
+
+  it("does not restrict the parent's owner through a deleted parent", async () => {
+    const grandsire = await insertRooster(app, sireOwner);
+    await setParents(sireOwner, sire, { sireId: grandsire.id }).expect(200);
+    await sireOwner.delete(`/chickens/${sire.id}`).expect(204);
+
+    await sireOwner.patch(`/chickens/${grandsire.id}`, { sex: 'hen' }).expect(200);
   });
 
   it("rejects a child's hatch date before its parent's", async () => {
@@ -70,5 +79,26 @@ describe('PATCH /chickens/:id with a confirmed link', () => {
     await childOwner.delete(`/chickens/${child.id}`);
 
     await updateSire({ sex: 'hen', hatchDate: '2026-04-01' }).expect(200);
+  });
+});
+
+describe('PATCH /chickens/:id with a descendant of a purged chicken', () => {
+  beforeEach(async () => {
+    await confirmPendingRequests(sireOwner);
+    const grandchild = await insertRooster(app, sireOwner, { hatchDate: '2026-10-01' });
+    await setParents(sireOwner, grandchild, { damId: child.id }).expect(200);
+    await confirmPendingRequests(childOwner);
+    await childOwner.delete('/me').expect(204);
+    await runPurge(app, childOwner);
+  });
+
+  it('ignores the erased hatch date', async () => {
+    await updateSire({ hatchDate: '2025-01-01' }).expect(200);
+  });
+
+  it("rejects a hatch date after the descendant's", async () => {
+    const response = await updateSire({ hatchDate: '2026-10-02' });
+
+    expect(getRejection(response)).toEqual(['parent_hatched_after_offspring', 'hatchDate']);
   });
 });
