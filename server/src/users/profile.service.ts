@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager, Not } from 'typeorm';
+import { lockAccount } from '../auth/account-locks.js';
 import { Account } from '../auth/account.entity.js';
 import { Chicken } from '../chickens/chicken.entity.js';
 import { attachUploads, deleteMedia } from '../media/media-attachments.js';
@@ -21,6 +22,8 @@ export class ProfileService {
 
   async saveProfile(userId: string, { avatarMediaId, ...fields }: SaveProfileRequest): Promise<ProfileDto> {
     await this.manager.transaction(async (manager) => {
+      // Without this lock, a concurrent deletion misses the new row and leaves an active profile.
+      await lockAccount(manager, userId);
       // Not an upsert, which also sets `id`: that key lock deadlocks with a like that creates a match.
       await manager
         .createQueryBuilder()

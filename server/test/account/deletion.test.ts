@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
+import { ProfileService } from '../../src/users/profile.service.js';
 import { appendTexts, flushEvents, getMatch, postSwipe } from '../support/chat.js';
 import { createMatchedUsers, createUser, insertChicken, signIn } from '../support/factories.js';
 import { getItemIds } from '../support/http-client.js';
@@ -85,6 +86,15 @@ it('subtracts likes, and not passes, from likeCount', async () => {
   await deleteAccount(userA);
 
   expect([await getLikeCount(chickenB), await getLikeCount(passedChicken)]).toEqual([0, 4]);
+});
+
+it('creates no profile for an onboarding request that was authenticated before the deletion', async () => {
+  const account = await signIn(app);
+  await deleteAccount(account);
+
+  const result = app.nest.get(ProfileService).saveProfile(account.id, { displayName: 'มะลิ', province: 'TH-50' });
+
+  await expect(result).rejects.toMatchObject({ code: 'unauthorized' });
 });
 
 it('deletes once for concurrent requests', async () => {
