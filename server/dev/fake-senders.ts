@@ -1,6 +1,6 @@
 import type { MailSender, PushPayload, PushSender, SmsSender } from '../src/senders/senders.js';
 
-export interface RecordedText {
+interface RecordedText {
   to: string;
   text: string;
 }

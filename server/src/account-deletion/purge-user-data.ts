@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import type { EntityManager } from 'typeorm';
 import { RetainedIdentifier } from '../auth/retained-identifier.entity.js';
 import { Session } from '../auth/session.entity.js';
@@ -15,8 +14,6 @@ import { User } from '../users/user.entity.js';
 import { Viewing } from '../viewings/viewing.entity.js';
 import { deleteSwipes } from './delete-swipes.js';
 import { purgeBreedingRecords } from './purge-breeding-records.js';
-
-const MEDIA_BATCH_SIZE = 1000;
 
 const EMPTY_USER = {
   displayName: '',
@@ -68,7 +65,7 @@ async function purgeReports(manager: EntityManager, userId: string): Promise<voi
 async function purgeMedia(manager: EntityManager, uploaderId: string): Promise<void> {
   const media = await manager.find(Media, { select: { id: true }, where: { uploaderId } });
   const mediaIds = media.map(({ id }) => id);
-  for (const batch of chunk(mediaIds, MEDIA_BATCH_SIZE)) await deleteMedia(manager, batch);
+  await deleteMedia(manager, mediaIds);
 }
 
 async function purgeChickens(manager: EntityManager, ownerId: string): Promise<void> {

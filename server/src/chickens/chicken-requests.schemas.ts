@@ -4,6 +4,7 @@ import { createOptionalTextSchema, createTextSchema, dateSchema, idSchema } from
 import { LIMITS } from '../common/limits.js';
 import { pageQuerySchema } from '../common/pagination.js';
 import { flockStatusSchema, sexSchema } from './chickens.schemas.js';
+import { nameOrBandNumberQuerySchema } from './name-or-band-number-search.js';
 
 const chickenFieldsSchema = z.object({
   name: createTextSchema(1, LIMITS.chickenNameMaxLength),
@@ -39,9 +40,7 @@ export const updateChickenRequestSchema = chickenFieldsSchema
 export type UpdateChickenRequest = z.infer<typeof updateChickenRequestSchema>;
 
 export const ownChickensQuerySchema = pageQuerySchema.extend({
-  query: createTextSchema(0, LIMITS.searchQueryMaxLength)
-    .optional()
-    .describe('Part of a name or band number'),
+  query: nameOrBandNumberQuerySchema,
   sex: sexSchema.optional(),
 });
 export type OwnChickensQuery = z.infer<typeof ownChickensQuerySchema>;

@@ -12,13 +12,13 @@ import { CreatedAtColumn, EnumColumn, TIMESTAMP_COLUMN_TYPE } from '../database/
 import { User } from '../users/user.entity.js';
 
 export const SEXES = ['rooster', 'hen', 'unknown'] as const;
-export type Sex = (typeof SEXES)[number];
+type Sex = (typeof SEXES)[number];
 
 export const CHICKEN_STATUSES = ['draft', 'active', 'hidden', 'deleted'] as const;
 export type ChickenStatus = (typeof CHICKEN_STATUSES)[number];
 
 export const FLOCK_STATUSES = ['in_flock', 'sold', 'deceased'] as const;
-export type FlockStatus = (typeof FLOCK_STATUSES)[number];
+type FlockStatus = (typeof FLOCK_STATUSES)[number];
 
 const DISCOVER_INDEX_OPTIONS = { where: `status = 'active' AND flock_status = 'in_flock'` };
 

@@ -4,10 +4,7 @@ import type { OwnChickensQuery } from './chicken-requests.schemas.js';
 import { Chicken, type ChickenStatus } from './chicken.entity.js';
 import { getChickenById, getChickenPage, selectReadableChickens } from './chickens.queries.js';
 import type { ChickenDto, OwnChickenPageDto } from './chickens.schemas.js';
-
-// strpos has no wildcard characters, so `%` and `_` match only themselves.
-const NAME_OR_BAND_NUMBER_CONDITION = `(strpos(normalize_search_text(chicken.name), normalize_search_text(:query)) > 0
-  OR strpos(normalize_search_text(chicken.band_number), normalize_search_text(:query)) > 0)`;
+import { buildNameOrBandNumberCondition } from './name-or-band-number-search.js';
 
 @Injectable()
 export class ChickensService {
@@ -25,7 +22,7 @@ export class ChickensService {
       'chicken.ownerId = :viewerId',
     );
     if (sex) chickenQuery.andWhere('chicken.sex = :sex', { sex });
-    if (query) chickenQuery.andWhere(NAME_OR_BAND_NUMBER_CONDITION, { query });
+    if (query) chickenQuery.andWhere(buildNameOrBandNumberCondition('chicken'), { query });
 
     const allOwnChickens = { ownerId, status: Not<ChickenStatus>('deleted') };
     const [page, totalCount, totalLikeCount] = await Promise.all([

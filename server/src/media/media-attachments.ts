@@ -1,9 +1,11 @@
+import { chunk } from 'es-toolkit';
 import { type EntityManager, In } from 'typeorm';
 import { FieldError } from '../errors/api-error.js';
 import { enqueueJob } from '../jobs/job-queue.js';
 import { Media, type MediaPurpose } from './media.entity.js';
 import { removeMediaFilesJob } from './media.jobs.js';
 
+const DELETE_BATCH_SIZE = 500;
 const REQUEST_FIELD_BY_PURPOSE = { chicken: 'mediaIds', avatar: 'avatarMediaId', message: 'mediaId' };
 
 interface Uploads {
@@ -32,7 +34,8 @@ export async function attachUploads(
 
 /** Deletes the rows, so the URLs answer 404 at once. A job removes the files after the commit. */
 export async function deleteMedia(manager: EntityManager, mediaIds: string[]): Promise<void> {
-  if (mediaIds.length === 0) return;
-  await manager.delete(Media, mediaIds);
-  await enqueueJob(manager, removeMediaFilesJob, { mediaIds });
+  for (const batch of chunk(mediaIds, DELETE_BATCH_SIZE)) {
+    await manager.delete(Media, batch);
+    await enqueueJob(manager, removeMediaFilesJob, { mediaIds: batch });
+  }
 }

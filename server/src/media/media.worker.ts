@@ -1,6 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import dayjs from 'dayjs';
-import { chunk } from 'es-toolkit';
 import { EntityManager, LessThan } from 'typeorm';
 import { JobRunner } from '../jobs/job-runner.service.js';
 import { deleteMedia } from './media-attachments.js';
@@ -9,7 +8,6 @@ import { Media } from './media.entity.js';
 import { removeMediaFilesJob } from './media.jobs.js';
 
 const UNATTACHED_UPLOAD_TTL_HOURS = 24;
-const DELETE_BATCH_SIZE = 500;
 
 @Injectable()
 export class MediaWorker implements OnModuleInit {
@@ -38,7 +36,7 @@ export class MediaWorker implements OnModuleInit {
         lock: { mode: 'pessimistic_write', onLocked: 'skip_locked' },
       });
       const mediaIds = uploads.map((upload) => upload.id);
-      for (const batch of chunk(mediaIds, DELETE_BATCH_SIZE)) await deleteMedia(manager, batch);
+      await deleteMedia(manager, mediaIds);
     });
     await this.storage.removeTemporaryDirectories(cutoffTime);
   }

@@ -3,7 +3,7 @@ import { CreatedAtColumn, EnumColumn } from '../database/column.decorators.js';
 import { User } from '../users/user.entity.js';
 
 export const PARENT_SEXES = ['rooster', 'hen'] as const;
-export type ParentSex = (typeof PARENT_SEXES)[number];
+type ParentSex = (typeof PARENT_SEXES)[number];
 
 /** A name-only ancestor: a pedigree node that has no chicken profile. */
 @Entity('ancestors')

@@ -1,4 +1,5 @@
 import type { EntityManager, ObjectLiteral, SelectQueryBuilder } from 'typeorm';
+import { buildNameOrBandNumberCondition } from '../chickens/name-or-band-number-search.js';
 import { buildChickenVisibleCondition } from '../common/visibility.js';
 import { NotFoundError } from '../errors/api-error.js';
 import { buildMatchOpenCondition } from '../matches/match-access.js';
@@ -73,13 +74,7 @@ export function selectParentCandidates(manager: EntityManager, viewerId: string)
 
 export function applyNodeFilters(nodeQuery: NodeQuery, { sex, query }: NodeFilters): NodeQuery {
   if (sex) nodeQuery.andWhere('node.sex = :sex', { sex });
-  if (query) {
-    nodeQuery.andWhere(
-      `(strpos(normalize_search_text(node.name), normalize_search_text(:query)) > 0
-        OR strpos(normalize_search_text(node.band_number), normalize_search_text(:query)) > 0)`,
-      { query },
-    );
-  }
+  if (query) nodeQuery.andWhere(buildNameOrBandNumberCondition('node'), { query });
   return nodeQuery;
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { flockStatusSchema, sexSchema } from '../chickens/chickens.schemas.js';
-import { createTextSchema, dateSchema, idSchema, timestampSchema } from '../common/field.schemas.js';
-import { LIMITS } from '../common/limits.js';
+import { nameOrBandNumberQuerySchema } from '../chickens/name-or-band-number-search.js';
+import { dateSchema, idSchema, timestampSchema } from '../common/field.schemas.js';
 import { createCursorSchema, createPageSchema } from '../common/pagination.js';
 import { mediaSchema } from '../media/media.schemas.js';
 import { userSummarySchema } from '../users/users.schemas.js';
@@ -72,9 +72,7 @@ export type SetParentsRequest = z.infer<typeof setParentsRequestSchema>;
 
 export const nodeFiltersSchema = z.object({
   sex: parentSexSchema.optional(),
-  query: createTextSchema(0, LIMITS.searchQueryMaxLength)
-    .optional()
-    .describe('Part of a name or band number'),
+  query: nameOrBandNumberQuerySchema,
 });
 export type NodeFilters = z.infer<typeof nodeFiltersSchema>;
 

@@ -4,7 +4,7 @@ import { CreatedAtColumn, EnumColumn } from '../database/column.decorators.js';
 import { User } from '../users/user.entity.js';
 
 export const SWIPE_ACTIONS = ['like', 'pass'] as const;
-export type SwipeAction = (typeof SWIPE_ACTIONS)[number];
+type SwipeAction = (typeof SWIPE_ACTIONS)[number];
 
 const LIKES_ONLY = { where: `action = 'like'` };
 

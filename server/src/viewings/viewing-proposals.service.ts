@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { isUniqueViolation } from '../database/is-unique-violation.js';
 import { FieldError, NotFoundError } from '../errors/api-error.js';
-import { ChatReadOnlyError, isMatchOpen, lockMemberMatch } from '../matches/match-access.js';
+import { assertMatchOpen, lockMemberMatch } from '../matches/match-access.js';
 import { MatchEvents } from '../matches/match-events.service.js';
 import { type AppendedMessage, appendMessage } from '../messages/append-message.js';
 import { findMessage } from '../messages/messages.queries.js';
@@ -50,11 +50,11 @@ async function storeProposal(
   { clientId, startsAt, mapUrl, supersedesId, ...fields }: ProposeViewingRequest,
 ): Promise<StoredProposal> {
   await lockMemberMatch(manager, matchId, proposerId);
-  // A repeated request succeeds even if the chat has closed or startsAt has come too near since the first.
+  // A repeated request succeeds even if the match is now read-only or startsAt is below the minimum lead time.
   const storedMessage = await findMessage(manager, { senderId: proposerId, clientId });
   if (storedMessage?.viewing?.matchId === matchId) return { viewing: storedMessage.viewing };
 
-  if (!(await isMatchOpen(manager, matchId))) throw new ChatReadOnlyError(matchId);
+  await assertMatchOpen(manager, matchId);
   assertLeadTime(startsAt);
   const supersededViewings = supersedesId ? [await supersedeViewing(manager, matchId, supersedesId)] : [];
   const viewing = await manager.save(
