@@ -36,7 +36,11 @@ export class BlocksService {
       query.clone().getCount(),
       paginateNewestFirst(query, ['block.createdAt', 'block.blockedId'], cursor).getRawMany<BlockedUserRow>(),
     ]);
-    const page = buildPage(rows, (row) => toUserSummaryDto(row.user), (row) => [row.blockedAt, row.user.id]);
+    const page = buildPage(
+      rows,
+      (row) => toUserSummaryDto(row.user),
+      (row) => [row.blockedAt, row.user.id],
+    );
     return { ...page, totalCount };
   }
 

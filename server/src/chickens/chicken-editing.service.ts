@@ -85,7 +85,11 @@ export class ChickenEditingService {
     return this.manager.transaction(async (manager) => {
       await lockOwnChicken(manager, ownerId, chickenId);
       // After a lost response the app keeps a form with this clientId. Releasing it lets that form be saved again.
-      await manager.update(Chicken, chickenId, { status: 'deleted', isAutoHidden: false, clientId: randomUUID() });
+      await manager.update(Chicken, chickenId, {
+        status: 'deleted',
+        isAutoHidden: false,
+        clientId: randomUUID(),
+      });
       await deleteChickenMedia(manager, chickenId);
     });
   }

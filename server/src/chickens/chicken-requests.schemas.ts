@@ -3,10 +3,11 @@ import { breedCodeSchema } from '../catalog/catalog.schemas.js';
 import { createOptionalTextSchema, createTextSchema, dateSchema, idSchema } from '../common/field.schemas.js';
 import { LIMITS } from '../common/limits.js';
 import { pageQuerySchema } from '../common/pagination.js';
+import { convertThaiDigits } from '../common/thai-text.js';
 import { flockStatusSchema, sexSchema } from './chickens.schemas.js';
 import { nameOrBandNumberQuerySchema } from './name-or-band-number-search.js';
 
-const chickenFieldsSchema = z.object({
+export const chickenFieldsSchema = z.object({
   name: createTextSchema(1, LIMITS.chickenNameMaxLength),
   breed: breedCodeSchema,
   breedOther: createOptionalTextSchema(LIMITS.breedOtherMaxLength).describe('Required when breed is "other"'),
@@ -15,7 +16,9 @@ const chickenFieldsSchema = z.object({
   hatchDate: dateSchema,
   weightKg: z.number().min(LIMITS.weightMinKg).max(LIMITS.weightMaxKg),
   description: createOptionalTextSchema(LIMITS.descriptionMaxLength),
-  bandNumber: createOptionalTextSchema(LIMITS.bandNumberMaxLength),
+  bandNumber: createOptionalTextSchema(LIMITS.bandNumberMaxLength).overwrite(
+    (text) => text && convertThaiDigits(text),
+  ),
   bloodline: createOptionalTextSchema(LIMITS.bloodlineMaxLength),
   isOpenForBreeding: z.boolean().optional(),
   isPublished: z.boolean().optional().describe('"Show to others"; a new chicken is published by default'),

@@ -33,7 +33,11 @@ async function applyClutchUpdate(
   const chickCount = await manager.countBy(Chick, { clutchId: id });
   const { field, count } = getChickLimit(clutch);
   if (chickCount > count) {
-    throw new FieldError('chick_count_too_high', field, `${count} is less than the clutch's ${chickCount} chicks`);
+    throw new FieldError(
+      'chick_count_too_high',
+      field,
+      `${count} is less than the clutch's ${chickCount} chicks`,
+    );
   }
   if (clutch.setDate !== storedClutch.setDate) await scheduleHatchReminder(manager, id, clutch.setDate);
   return manager.save(Clutch, clutch);

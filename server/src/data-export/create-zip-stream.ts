@@ -8,7 +8,11 @@ export interface ZipEntry {
   source: Readable;
 }
 
-async function writeEntries(zipFile: ZipFile, entries: AsyncIterable<ZipEntry>, signal: AbortSignal): Promise<void> {
+async function writeEntries(
+  zipFile: ZipFile,
+  entries: AsyncIterable<ZipEntry>,
+  signal: AbortSignal,
+): Promise<void> {
   for await (const { path, compress, source } of entries) {
     zipFile.addReadStream(addAbortSignal(signal, source), path, { compress });
     await finished(source);

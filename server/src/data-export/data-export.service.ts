@@ -53,7 +53,11 @@ export class DataExportService {
         this.logger.warn(`The export omits media ${id}: ${fileName} does not exist`);
         continue;
       }
-      yield { path: `media/${id}${path.extname(fileName)}`, compress: false, source: fileHandle.createReadStream() };
+      yield {
+        path: `media/${id}${path.extname(fileName)}`,
+        compress: false,
+        source: fileHandle.createReadStream(),
+      };
     }
   }
 

@@ -14,7 +14,9 @@ export const healthRecordSchema = z
     date: dateSchema,
     note: z.string().nullable(),
     nextDueDate: dateSchema.nullable(),
-    isSuperseded: z.boolean().describe('Whether a newer record has this type (and this note, for "other"), which ends nextDueDate'),
+    isSuperseded: z
+      .boolean()
+      .describe('Whether a newer record has this type (and this note, for "other"), which ends nextDueDate'),
   })
   .meta({ id: 'HealthRecord' });
 export type HealthRecordDto = z.infer<typeof healthRecordSchema>;

@@ -1,13 +1,10 @@
 import { z } from 'zod';
-import { createOptionalTextSchema, createTextSchema, idSchema } from '../common/field.schemas.js';
-import { LIMITS } from '../common/limits.js';
+import { chickenFieldsSchema } from '../chickens/chicken-requests.schemas.js';
+import { idSchema } from '../common/field.schemas.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { ancestorSchema, nodeFiltersSchema, parentSexSchema } from './pedigrees.schemas.js';
 
-const ancestorFieldsSchema = z.object({
-  name: createTextSchema(1, LIMITS.chickenNameMaxLength),
-  bandNumber: createOptionalTextSchema(LIMITS.bandNumberMaxLength),
-});
+const ancestorFieldsSchema = chickenFieldsSchema.pick({ name: true, bandNumber: true });
 
 export const createAncestorRequestSchema = ancestorFieldsSchema
   .extend({

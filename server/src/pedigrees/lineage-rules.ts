@@ -13,7 +13,10 @@ export async function lockLineage(manager: EntityManager): Promise<void> {
 }
 
 /** Needs the lineage lock. Rejects a change of sex for a chicken or a name-only ancestor that is a parent. */
-export async function assertHasNoOffspring(manager: EntityManager, { id, sex }: Pick<Chicken, 'id' | 'sex'>): Promise<void> {
+export async function assertHasNoOffspring(
+  manager: EntityManager,
+  { id, sex }: Pick<Chicken, 'id' | 'sex'>,
+): Promise<void> {
   const hasOffspring = await manager
     .createQueryBuilder(ParentLink, 'link')
     .where({ parentId: id, status: 'confirmed' })

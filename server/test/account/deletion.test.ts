@@ -92,7 +92,9 @@ it('creates no profile for an onboarding request that was authenticated before t
   const account = await signIn(app);
   await deleteAccount(account);
 
-  const result = app.nest.get(ProfileService).saveProfile(account.id, { displayName: 'มะลิ', province: 'TH-50' });
+  const result = app.nest
+    .get(ProfileService)
+    .saveProfile(account.id, { displayName: 'มะลิ', province: 'TH-50' });
 
   await expect(result).rejects.toMatchObject({ code: 'unauthorized' });
 });

@@ -38,6 +38,10 @@ describe('POST /chickens', () => {
     expect((await createChicken(app, owner, { isPublished: false })).status).toBe('draft');
   });
 
+  it('converts Thai digits in bandNumber', async () => {
+    expect((await createChicken(app, owner, { bandNumber: 'A-๑๒' })).bandNumber).toBe('A-12');
+  });
+
   it('creates one chicken for five concurrent requests with one clientId', async () => {
     const request = await buildChickenRequest(app, owner);
 
@@ -55,7 +59,12 @@ describe('POST /chickens', () => {
 
     const chicken = await createChicken(app, owner, { clientId, name: 'มะลิ', isPublished: false, mediaIds });
 
-    expect(chicken).toMatchObject({ id, name: 'มะลิ', status: 'draft', media: mediaIds.map((id) => ({ id })) });
+    expect(chicken).toMatchObject({
+      id,
+      name: 'มะลิ',
+      status: 'draft',
+      media: mediaIds.map((id) => ({ id })),
+    });
   });
 
   it('keeps a hidden chicken hidden for a repeated request', async () => {

@@ -86,7 +86,9 @@ it.each([
 });
 
 describe('of the type other', () => {
-  beforeEach(() => owner.patch(`/health-records/${record.id}`, { type: 'other', note: 'Vitamin B' }).expect(200));
+  beforeEach(() =>
+    owner.patch(`/health-records/${record.id}`, { type: 'other', note: 'Vitamin B' }).expect(200),
+  );
 
   const createNewerRecord = (fields) =>
     createHealthRecord(owner, chicken, { type: 'other', date: getRelativeDate(0), ...fields });

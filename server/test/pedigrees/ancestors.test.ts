@@ -4,7 +4,14 @@ import { beforeEach, expect, it } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
 import { Ancestor } from '../../src/pedigrees/ancestor.entity.js';
 import { ParentLink } from '../../src/pedigrees/parent-link.entity.js';
-import { createAncestor, createClutch, getRejection, insertHen, listPages, setParents } from '../support/breeding.js';
+import {
+  createAncestor,
+  createClutch,
+  getRejection,
+  insertHen,
+  listPages,
+  setParents,
+} from '../support/breeding.js';
 import { createUser } from '../support/factories.js';
 import { getItemIds } from '../support/http-client.js';
 import { useTestApp } from '../support/test-app.js';
@@ -55,6 +62,10 @@ it('renames an ancestor and keeps the omitted band number', async () => {
   const response = await owner.patch(`/ancestors/${ancestor.id}`, { name: ' เจ้าทอง ' });
 
   expect(response.body).toEqual({ ...ancestor, name: 'เจ้าทอง' });
+});
+
+it('converts Thai digits in a band number', async () => {
+  expect((await createAncestor(owner, { bandNumber: 'A-๑๘' })).bandNumber).toBe('A-18');
 });
 
 it.each(['เเดง', 'a-๑๗'])('finds an ancestor by %s', async (query) => {
