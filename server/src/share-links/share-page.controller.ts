@@ -37,6 +37,6 @@ export class SharePageController {
   async getSharePreview(
     @Param('token', { schema: shareTokenSchema }) token: string,
   ): Promise<StreamableFile> {
-    return new StreamableFile(await this.sharePage.renderPreview(token), { type: 'image/jpeg' });
+    return new StreamableFile(await this.sharePage.readPreview(token), { type: 'image/jpeg' });
   }
 }

@@ -1,6 +1,8 @@
+import { readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { Chicken } from '../../src/chickens/chicken.entity.js';
+import { MediaStorage } from '../../src/media/media-storage.service.js';
 import { User } from '../../src/users/user.entity.js';
 import { createChicken } from '../support/chickens.js';
 import { setSystemTime } from '../support/clock.js';
@@ -112,6 +114,18 @@ describe('GET /share/:token/preview.jpg', () => {
     const pixels = await sharp(body).greyscale().raw().toBuffer();
     const isWhiteAtCenter = (row) => pixels[row * 1200 + 600] > 240;
     expect([20, 315, 610].map(isWhiteAtCenter)).toEqual([true, false, true]);
+  });
+
+  it('is stored with the cover photo and served from that file', async () => {
+    const { body: cover } = await uploadFile(owner, await createImage().jpeg().toBuffer());
+    const pagePath = await shareChicken(await createChicken(app, owner, { mediaIds: [cover.id] }));
+    const previewPath = `${app.nest.get(MediaStorage).getDirectory(cover.id)}/preview.jpg`;
+
+    const { body } = await app.anonymous.get(`${pagePath}/preview.jpg`).expect(200);
+
+    expect(await readFile(previewPath)).toEqual(body);
+    await writeFile(previewPath, 'stored');
+    await app.anonymous.get(`${pagePath}/preview.jpg`).expect(200, Buffer.from('stored'));
   });
 });
 
