@@ -4,14 +4,20 @@ import { InjectRepository } from '@nestjs/typeorm';
 import dayjs from 'dayjs';
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { LessThan, MoreThan, Repository } from 'typeorm';
+import { prepareStatement, runStatement } from '../database/prepared-statements.js';
 import { ApiError } from '../errors/api-error.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
-import { User, type UserStatus } from '../users/user.entity.js';
+import type { UserStatus } from '../users/user.entity.js';
 import type { AccessTokenDto, TokensDto } from './auth.schemas.js';
 import type { AccountState, Caller } from './caller.js';
 import { Session } from './session.entity.js';
 
 const SESSION_IDLE_LIFETIME_DAYS = 90;
+
+const SELECT_CALLER_SQL = `
+  SELECT sessions.account_id AS "userId", users.status
+  FROM sessions LEFT JOIN users ON users.id = sessions.account_id
+  WHERE sessions.id = :sessionId`;
 
 const getSessionExpiry = (): Date => dayjs().add(SESSION_IDLE_LIFETIME_DAYS, 'day').toDate();
 const hashRefreshToken = (refreshToken: string): string => hash('sha256', refreshToken, 'base64url');
@@ -62,13 +68,10 @@ export class SessionsService {
   }
 
   async getSessionCaller(sessionId: string): Promise<Caller> {
-    const row = await this.sessions
-      .createQueryBuilder('session')
-      .leftJoin(User, 'profile', 'profile.id = session.accountId')
-      .select('session.accountId', 'userId')
-      .addSelect('profile.status', 'status')
-      .where({ id: sessionId })
-      .getRawOne<{ userId: string; status: UserStatus | null }>();
+    const [row] = await runStatement<{ userId: string; status: UserStatus | null }>(
+      this.sessions.manager,
+      prepareStatement(SELECT_CALLER_SQL, { sessionId }),
+    );
     if (!row || row.status === 'deletion_requested') {
       throw new ApiError('unauthorized', `Session ${sessionId} is revoked`);
     }

@@ -1,3 +1,4 @@
+import { buildPage, type Page } from '../common/pagination.js';
 import { type MediaRow, toMediaDto } from '../media/media.mappers.js';
 import { toUserSummaryDto } from '../users/users.mappers.js';
 import type { ChickenDto, ChickenSummaryDto } from './chickens.schemas.js';
@@ -40,6 +41,10 @@ export function toChickenDto(row: ChickenRow): ChickenDto {
       avatarMediaId: row.ownerAvatarMediaId,
     }),
   };
+}
+
+export function toChickenPage(rows: ChickenRow[]): Page<ChickenDto> {
+  return buildPage(rows, toChickenDto, (row) => [row.createdAt, row.id]);
 }
 
 export interface ChickenSummaryRow extends Omit<ChickenSummaryDto, 'cover'> {

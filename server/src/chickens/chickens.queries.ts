@@ -1,17 +1,18 @@
 import type { EntityManager, SelectQueryBuilder } from 'typeorm';
-import { buildPage, type Page, paginateNewestFirst, type TimeCursor } from '../common/pagination.js';
+import { type Page, paginateNewestFirst, type TimeCursor } from '../common/pagination.js';
 import { buildChickenReadableCondition, buildChickenVisibleCondition } from '../common/visibility.js';
+import { buildSelection } from '../database/build-selection.js';
 import { NotFoundError } from '../errors/api-error.js';
 import { buildMediaJson } from '../media/media.queries.js';
 import { User } from '../users/user.entity.js';
 import { Chicken } from './chicken.entity.js';
-import { type ChickenRow, toChickenDto } from './chickens.mappers.js';
+import { type ChickenRow, toChickenDto, toChickenPage } from './chickens.mappers.js';
 import type { ChickenDto } from './chickens.schemas.js';
 
 /** A query with the aliases `chicken` and `owner` and the parameter `viewerId`. Its raw rows are `ChickenRow`. */
 export type ChickenQuery = SelectQueryBuilder<Chicken>;
 
-const CHICKEN_ROW_COLUMNS: Record<keyof ChickenRow, string> = {
+export const CHICKEN_ROW_COLUMNS: Record<keyof ChickenRow, string> = {
   id: 'chicken.id',
   name: 'chicken.name',
   breed: 'chicken.breed',
@@ -40,9 +41,7 @@ const CHICKEN_ROW_COLUMNS: Record<keyof ChickenRow, string> = {
   ownerAvatarMediaId: 'owner.avatar_media_id',
 };
 
-const CHICKEN_ROW_SELECTION = Object.entries(CHICKEN_ROW_COLUMNS)
-  .map(([alias, expression]) => `${expression} AS "${alias}"`)
-  .join(', ');
+const CHICKEN_ROW_SELECTION = buildSelection(CHICKEN_ROW_COLUMNS);
 
 function selectChickens(manager: EntityManager, viewerId: string, condition: string): ChickenQuery {
   return manager
@@ -78,7 +77,7 @@ export async function getChickenPage(
     ['chicken.createdAt', 'chicken.id'],
     cursor,
   ).getRawMany<ChickenRow>();
-  return buildPage(rows, toChickenDto, (row) => [row.createdAt, row.id]);
+  return toChickenPage(rows);
 }
 
 /** Returns a SQL expression for the `ChickenSummaryRow` of `chickenId`; NULL if the viewer cannot read it. */

@@ -1,5 +1,7 @@
 import type { EntityManager, SelectQueryBuilder } from 'typeorm';
 import { buildChickenSummaryJson } from '../chickens/chickens.queries.js';
+import { buildSelection } from '../database/build-selection.js';
+import { getPreparedRows } from '../database/prepared-statements.js';
 import { NotFoundError } from '../errors/api-error.js';
 import { buildMessageJson, buildMessageVisibleCondition } from '../messages/messages.queries.js';
 import { User } from '../users/user.entity.js';
@@ -52,9 +54,7 @@ const MATCH_ROW_COLUMNS: Record<keyof MatchRow, string> = {
   lastMessageAt: 'match.last_message_at',
 };
 
-const MATCH_ROW_SELECTION = Object.entries(MATCH_ROW_COLUMNS)
-  .map(([alias, expression]) => `${expression} AS "${alias}"`)
-  .join(', ');
+const MATCH_ROW_SELECTION = buildSelection(MATCH_ROW_COLUMNS);
 
 /** Selects the viewer's matches as `MatchRow`, with the aliases `match` and `other_user`. */
 export function selectMatches(manager: EntityManager, viewerId: string): SelectQueryBuilder<Match> {
@@ -71,7 +71,10 @@ export async function getMatchById(
   matchId: string,
   viewerId: string,
 ): Promise<MatchDto> {
-  const row = await selectMatches(manager, viewerId).andWhere({ id: matchId }).getRawOne<MatchRow>();
+  const [row] = await getPreparedRows<MatchRow>(
+    manager,
+    selectMatches(manager, viewerId).andWhere({ id: matchId }),
+  );
   if (!row) throw new NotFoundError('Match', matchId);
   return toMatchDto(row);
 }

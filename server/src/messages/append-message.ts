@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
+import { prepareStatement, runStatement } from '../database/prepared-statements.js';
 import { buildMatchOpenCondition, ChatReadOnlyError, getMemberMatch } from '../matches/match-access.js';
 import type { MatchMembers } from '../matches/match-events.service.js';
 import { MESSAGE_PUSH_DELAY_MS, pushMessageJob } from '../notifications/notifications.jobs.js';
@@ -22,16 +23,18 @@ export interface AppendedMessage {
 const APPEND_MESSAGE_SQL = `
   WITH open_match AS (
     UPDATE matches SET last_sequence = last_sequence + 1, last_message_at = clock_timestamp()
-    WHERE id = $2 AND $3 IN (user_a_id, user_b_id) AND ${buildMatchOpenCondition('matches')}
+    WHERE id = :matchId AND :senderId IN (user_a_id, user_b_id) AND ${buildMatchOpenCondition('matches')}
     RETURNING id, user_a_id, user_b_id, last_sequence, last_message_at
   ), message AS (
     INSERT INTO messages (id, match_id, sender_id, client_id, kind, body, media_id, viewing_id, sequence, created_at)
-    SELECT $1, $2, $3, $4, $5, $6, $7, $8, last_sequence, last_message_at FROM open_match
+    SELECT :messageId, :matchId, :senderId, :clientId, :kind, :body, :mediaId, :viewingId,
+      last_sequence, last_message_at
+    FROM open_match
     RETURNING *
   )
   SELECT json_build_object('id', open_match.id, 'userAId', user_a_id, 'userBId', user_b_id) AS match,
     ${buildMessageJson('message')} AS message,
-    (graphile_worker.add_job($9, $10::json, run_at := $11)).id AS "jobId"
+    (graphile_worker.add_job(:jobName, :jobPayload::json, run_at := :runAt)).id AS "jobId"
   FROM open_match, message`;
 
 /**
@@ -40,19 +43,21 @@ const APPEND_MESSAGE_SQL = `
  */
 export async function appendMessage(
   manager: EntityManager,
-  { matchId, senderId, clientId, kind, body, mediaId, viewingId }: NewMessage,
+  newMessage: NewMessage,
 ): Promise<AppendedMessage> {
   const messageId = randomUUID();
-  const columnValues = [messageId, matchId, senderId, clientId, kind, body, mediaId, viewingId];
   const jobPayload: typeof pushMessageJob.payloadType = { messageId };
-  const jobValues = [pushMessageJob.name, jobPayload, new Date(Date.now() + MESSAGE_PUSH_DELAY_MS)];
-
-  const [row] = await manager.query<{ match: MatchMembers; message: MessageRow }[]>(APPEND_MESSAGE_SQL, [
-    ...columnValues,
-    ...jobValues,
-  ]);
+  const job = {
+    jobName: pushMessageJob.name,
+    jobPayload,
+    runAt: new Date(Date.now() + MESSAGE_PUSH_DELAY_MS),
+  };
+  const [row] = await runStatement<{ match: MatchMembers; message: MessageRow }>(
+    manager,
+    prepareStatement(APPEND_MESSAGE_SQL, { ...newMessage, messageId, ...job }),
+  );
   if (row) return { match: row.match, message: toMessageDto(row.message) };
 
-  const match = await getMemberMatch(manager, matchId, senderId);
+  const match = await getMemberMatch(manager, newMessage.matchId, newMessage.senderId);
   throw new ChatReadOnlyError(match.id);
 }

@@ -29,7 +29,7 @@ export function selectMessages(manager: EntityManager): SelectQueryBuilder<Messa
 
 export async function findMessage(
   manager: EntityManager,
-  key: Pick<Message, 'id'> | Pick<Message, 'senderId' | 'clientId'>,
+  key: Pick<Message, 'senderId' | 'clientId'>,
 ): Promise<MessageDto | undefined> {
   const row = await selectMessages(manager).andWhere(key).getRawOne<{ message: MessageRow }>();
   return row && toMessageDto(row.message);

@@ -1,20 +1,45 @@
 import { Injectable } from '@nestjs/common';
+import { uniq } from 'es-toolkit';
 import { EntityManager } from 'typeorm';
+import { prepareStatement, runStatement } from '../database/prepared-statements.js';
 import { NotFoundError } from '../errors/api-error.js';
-import { getMemberMatch, getOtherUserId } from '../matches/match-access.js';
+import { getOtherUserId } from '../matches/match-access.js';
 import { MatchEvents } from '../matches/match-events.service.js';
+import type { Match } from '../matches/match.entity.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
-import { Message } from './message.entity.js';
 import type { ReceiptRequest } from './messages.schemas.js';
 
 const EVENT_BY_RECEIPT_KIND = { delivered: 'message:ack', read: 'message:read' } as const;
 type ReceiptKind = keyof typeof EVENT_BY_RECEIPT_KIND;
 
-/** Returns an UPDATE of match `$1` that only raises a member's sequence to `$2`. Read implies delivered. */
-function buildReceiptUpdate(kind: ReceiptKind, member: 'a' | 'b'): string {
-  const assignments = [`delivered_sequence_${member} = greatest(delivered_sequence_${member}, $2)`];
-  if (kind === 'read') assignments.push(`read_sequence_${member} = $2`);
-  return `UPDATE matches SET ${assignments.join(', ')} WHERE id = $1 AND ${kind}_sequence_${member} < $2`;
+interface ReceiptRow extends Pick<Match, 'userAId' | 'userBId'> {
+  /** `null` if the match has no such message. */
+  sequence: number | null;
+  isChanged: boolean;
+}
+
+/** Returns the assignments that raise the `kind` sequence of the member `:userId` to that of `message`. */
+function buildAssignments(kind: ReceiptKind): string[] {
+  return ['a', 'b'].map((member) => {
+    const column = `${kind}_sequence_${member}`;
+    return `${column} = greatest(${column}, CASE WHEN user_${member}_id = :userId THEN message.sequence END)`;
+  });
+}
+
+/** It selects one `ReceiptRow` for a member of the match, and none for another user. Read implies delivered. */
+function buildReceiptSql(kind: ReceiptKind): string {
+  const assignments = uniq<ReceiptKind>(['delivered', kind]).flatMap(buildAssignments);
+  return `
+    WITH message AS (SELECT sequence FROM messages WHERE id = :messageId AND match_id = :matchId),
+    changed_match AS (
+      UPDATE matches SET ${assignments.join(', ')} FROM message
+      WHERE id = :matchId AND message.sequence > CASE
+        WHEN user_a_id = :userId THEN ${kind}_sequence_a WHEN user_b_id = :userId THEN ${kind}_sequence_b END
+      RETURNING id
+    )
+    SELECT user_a_id AS "userAId", user_b_id AS "userBId", (SELECT sequence FROM message),
+      EXISTS (SELECT 1 FROM changed_match) AS "isChanged"
+    FROM matches WHERE id = :matchId AND :userId IN (user_a_id, user_b_id)`;
 }
 
 @Injectable()
@@ -31,21 +56,14 @@ export class ReceiptsService {
     kind: ReceiptKind,
     { matchId, messageId }: ReceiptRequest,
   ): Promise<void> {
-    const match = await getMemberMatch(this.manager, matchId, userId);
-    const message = await this.manager.findOne(Message, {
-      select: { sequence: true },
-      where: { id: messageId, matchId },
-    });
-    if (!message) throw new NotFoundError('Message', messageId);
+    const statement = prepareStatement(buildReceiptSql(kind), { userId, matchId, messageId });
+    const [row] = await runStatement<ReceiptRow>(this.manager, statement);
+    if (!row) throw new NotFoundError('Match', matchId);
+    if (row.sequence === null) throw new NotFoundError('Message', messageId);
+    if (!row.isChanged) return;
 
-    const [, rowCount] = await this.manager.query<[unknown[], number]>(
-      buildReceiptUpdate(kind, match.userAId === userId ? 'a' : 'b'),
-      [matchId, message.sequence],
-    );
-    if (rowCount === 0) return;
-
-    const receipt = { matchId, messageId, sequence: message.sequence };
-    this.realtime.emitToUser(getOtherUserId(match, userId), EVENT_BY_RECEIPT_KIND[kind], receipt);
+    const receipt = { matchId, messageId, sequence: row.sequence };
+    this.realtime.emitToUser(getOtherUserId(row, userId), EVENT_BY_RECEIPT_KIND[kind], receipt);
     if (kind === 'read') await this.matchEvents.emitMatchUpdateToMember(matchId, userId);
   }
 }

@@ -8,6 +8,8 @@ const TOGGLE_BY_CHANNEL = {
   records: 'notifyRecords',
 } as const;
 
-export function isChannelEnabled(user: User, channel: NotificationChannel): boolean {
+export type ChannelToggles = Pick<User, (typeof TOGGLE_BY_CHANNEL)[NotificationChannel]>;
+
+export function isChannelEnabled(user: ChannelToggles, channel: NotificationChannel): boolean {
   return user[TOGGLE_BY_CHANNEL[channel]];
 }

@@ -2,9 +2,9 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { JobRunner } from '../jobs/job-runner.service.js';
 import { getOtherUserId } from '../matches/match-access.js';
-import { findMessage } from '../messages/messages.queries.js';
+import { toMessageDto } from '../messages/messages.mappers.js';
 import { pushMatchJob, pushMessageJob } from './notifications.jobs.js';
-import { findOpenMatch, getDisplayName } from './notifications.queries.js';
+import { findOpenMatch, findUnreadMessage, getDisplayName } from './notifications.queries.js';
 import { buildMatchPush, buildMessagePush } from './push-texts.js';
 import { PushService } from './push.service.js';
 
@@ -33,21 +33,15 @@ export class NotificationsWorker implements OnModuleInit {
   }
 
   private async pushMessage(messageId: string): Promise<void> {
-    const message = await findMessage(this.manager, { id: messageId });
-    if (!message) return;
+    const row = await findUnreadMessage(this.manager, messageId);
+    if (!row) return;
+    const message = toMessageDto(row.message);
     // A proposal that was cancelled during the push delay would be announced after its cancellation.
     if (message.viewing && message.viewing.status !== 'proposed') return;
-    const match = await findOpenMatch(this.manager, message.matchId);
-    if (!match) return;
 
-    const recipientId = getOtherUserId(match, message.senderId);
-    const readSequence = recipientId === match.userAId ? match.readSequenceA : match.readSequenceB;
-    if (message.sequence <= readSequence) return;
-
-    const senderName = await getDisplayName(this.manager, message.senderId);
     const channel = message.viewing ? 'viewings' : 'messages';
-    await this.push.sendToUser(recipientId, channel, (language) =>
-      buildMessagePush(message, senderName, language),
+    await this.push.sendToUser(row.recipientId, channel, (language) =>
+      buildMessagePush(message, row.senderName, language),
     );
   }
 }

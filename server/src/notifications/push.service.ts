@@ -1,11 +1,10 @@
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
-import { Session } from '../auth/session.entity.js';
 import { APP_OPTIONS, type AppOptions } from '../config/app-options.js';
 import type { NotificationChannel, PushPayload } from '../senders/senders.js';
-import { type Language, User } from '../users/user.entity.js';
-import { DeviceToken } from './device-token.entity.js';
+import type { Language } from '../users/user.entity.js';
 import { isChannelEnabled } from './notification-channels.js';
+import { findPushRecipient } from './push-recipient.queries.js';
 import { truncateText } from './truncate-text.js';
 
 /** APNs and FCM accept 4,096 bytes. A UTF-16 code unit takes at most 6 bytes in JSON, so these take 3,600. */
@@ -34,31 +33,22 @@ export class PushService {
   ): Promise<void> {
     const { pushSender } = this.options;
     if (!pushSender) return;
-    const user = await this.manager.findOneBy(User, { id: userId, status: 'active' });
-    if (!user || !isChannelEnabled(user, channel)) return;
+    const recipient = await findPushRecipient(this.manager, userId);
+    if (!recipient || !isChannelEnabled(recipient, channel)) return;
 
-    const { title, body, ...data } = buildContent(user.language);
+    const { title, body, ...data } = buildContent(recipient.language);
     const payload = {
       title: truncateText(title, TITLE_MAX_LENGTH),
       body: truncateText(body, BODY_MAX_LENGTH),
       channel,
       ...data,
     };
-    const deviceTokens = await this.findDeviceTokens(userId);
     await Promise.all(
-      deviceTokens.map(({ token, platform }) =>
-        pushSender.send({ token, platform }, payload).catch((error: unknown) => {
-          this.logger.error(`Push to user ${userId} on ${platform} failed: ${String(error)}`);
+      recipient.pushTokens.map((pushToken) =>
+        pushSender.send(pushToken, payload).catch((error: unknown) => {
+          this.logger.error(`Push to user ${userId} on ${pushToken.platform} failed: ${String(error)}`);
         }),
       ),
     );
-  }
-
-  private findDeviceTokens(userId: string): Promise<DeviceToken[]> {
-    return this.manager
-      .createQueryBuilder(DeviceToken, 'deviceToken')
-      .innerJoin(Session, 'session', 'session.id = deviceToken.sessionId')
-      .where('session.accountId = :userId AND session.expiresAt > :now', { userId, now: new Date() })
-      .getMany();
   }
 }

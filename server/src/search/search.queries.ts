@@ -48,12 +48,16 @@ function applySearchTerms<Entity extends ObjectLiteral>(
   }
 }
 
-/** Returns the rows of `query` whose document matches every term, newest first, as `buildPage` expects them. */
+/**
+ * Returns the rows of `query` whose document matches every term, newest first, as `buildPage` expects them.
+ * `documentConditions` repeat filters of `query` for the alias `document`, so that its indexes serve them.
+ */
 export async function findMatchingRows<Row>(
   query: SelectQueryBuilder<ObjectLiteral>,
   table: DocumentTable,
   terms: SearchTerm[],
   cursor: TimeCursor | undefined,
+  documentConditions: string[] = [],
 ): Promise<Row[]> {
   const sortColumns: [string, string] = ['document.created_at', `document.${table.idColumn}`];
   const joinCondition = `document.${table.idColumn} = ${table.joinedId}`;
@@ -67,10 +71,12 @@ export async function findMatchingRows<Row>(
     sortColumns,
     cursor,
   ).limit(NEWEST_DOCUMENT_COUNT);
+  for (const condition of documentConditions) newestDocuments.andWhere(condition);
   const rows = await query
     .clone()
     .innerJoin(newestDocuments.getQuery(), 'document', joinCondition)
     .getRawMany<Row>();
   if (rows.length > DEFAULT_PAGE_SIZE) return rows;
+  for (const condition of documentConditions) query.andWhere(condition);
   return query.innerJoin(table.name, 'document', joinCondition).getRawMany<Row>();
 }

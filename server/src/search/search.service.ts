@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
-import { type ChickenRow, toChickenDto } from '../chickens/chickens.mappers.js';
+import { type ChickenRow, toChickenPage } from '../chickens/chickens.mappers.js';
 import { getChickenPage, selectVisibleChickens } from '../chickens/chickens.queries.js';
 import type { ChickenDto } from '../chickens/chickens.schemas.js';
 import { buildPage, type Page } from '../common/pagination.js';
-import { applyDiscoverFilters } from '../discover/discover-filters.js';
+import { buildDiscoverFilter, listCatalogConditions } from '../discover/discover-filters.js';
 import { toMediaDto } from '../media/media.mappers.js';
 import { toUserDetailDto, type UserDetailRow } from '../user-pages/user-pages.mappers.js';
 import { selectVisibleUsers } from '../user-pages/user-pages.queries.js';
@@ -25,12 +25,18 @@ export class SearchService {
   async searchChickens(viewerId: string, request: ChickenSearchQuery): Promise<Page<ChickenDto>> {
     const terms = await this.searchTerms.parseQuery(request.query);
     const query = selectVisibleChickens(this.manager, viewerId);
-    applyDiscoverFilters(query, request);
+    query.andWhere(...buildDiscoverFilter(request));
     applyAgeFilter(query, request);
     if (terms.length === 0) return getChickenPage(query, request.cursor);
 
-    const rows = await findMatchingRows<ChickenRow>(query, CHICKEN_DOCUMENTS, terms, request.cursor);
-    return buildPage(rows, toChickenDto, (row) => [row.createdAt, row.id]);
+    const rows = await findMatchingRows<ChickenRow>(
+      query,
+      CHICKEN_DOCUMENTS,
+      terms,
+      request.cursor,
+      listCatalogConditions('document', request),
+    );
+    return toChickenPage(rows);
   }
 
   async searchUsers(viewerId: string, request: UserSearchQuery): Promise<Page<UserDetailDto>> {
