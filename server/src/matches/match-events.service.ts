@@ -17,9 +17,7 @@ export class MatchEvents {
   ) {}
 
   emitNewMessage(match: MatchMembers, message: MessageDto): void {
-    for (const userId of [match.userAId, match.userBId]) {
-      this.realtime.emitToUser(userId, 'message:new', message);
-    }
+    this.realtime.emitToUsers([match.userAId, match.userBId], 'message:new', message);
   }
 
   /** Emits `viewing:update` for each of `changedViewings`, then `match:update` with each member's own view. */

@@ -1,4 +1,9 @@
-import { type OnGatewayConnection, WebSocketGateway, WebSocketServer } from '@nestjs/websockets';
+import {
+  type OnGatewayConnection,
+  type OnGatewayInit,
+  WebSocketGateway,
+  WebSocketServer,
+} from '@nestjs/websockets';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { Caller } from '../auth/caller.js';
 import type { ServerEvents } from './realtime.schemas.js';
@@ -10,14 +15,23 @@ export type AuthenticatedSocket = Socket<
   { caller: Caller }
 >;
 
+/** Never empty: a broadcast without a room reaches every socket. */
+type UserIds = [string, ...string[]];
+
+const USER_EVENT = 'relay:user-event';
+
 const getUserRoom = (userId: string): string => `user:${userId}`;
 const getSessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
 /** Reaches a user's sockets on every instance. */
 @WebSocketGateway()
-export class RealtimeGateway implements OnGatewayConnection {
+export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   @WebSocketServer()
   private readonly server: Server;
+
+  afterInit(server: Server): void {
+    server.on(USER_EVENT, this.emitLocally.bind(this));
+  }
 
   async handleConnection(socket: AuthenticatedSocket): Promise<void> {
     const { userId, sessionId } = socket.data.caller;
@@ -30,7 +44,18 @@ export class RealtimeGateway implements OnGatewayConnection {
     event: Event,
     payload: ServerEvents[Event],
   ): void {
-    this.server.to(getUserRoom(userId)).emit(event, payload);
+    this.emitToUsers([userId], event, payload);
+  }
+
+  /** Like `emitToUser`, with one NOTIFY for all of `userIds`. */
+  emitToUsers<Event extends keyof ServerEvents>(
+    userIds: UserIds,
+    event: Event,
+    payload: ServerEvents[Event],
+  ): void {
+    // The adapter's own broadcast would wait for its NOTIFY before it reaches this instance's sockets.
+    this.emitLocally(userIds, event, payload);
+    this.server.serverSideEmit(USER_EVENT, userIds, event, payload);
   }
 
   disconnectSession(sessionId: string): void {
@@ -39,5 +64,9 @@ export class RealtimeGateway implements OnGatewayConnection {
 
   disconnectUser(userId: string): void {
     this.server.in(getUserRoom(userId)).disconnectSockets(true);
+  }
+
+  private emitLocally(userIds: UserIds, event: keyof ServerEvents, payload: object): void {
+    this.server.local.to(userIds.map(getUserRoom)).emit(event, payload);
   }
 }
