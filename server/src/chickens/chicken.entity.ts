@@ -28,6 +28,11 @@ const DISCOVER_INDEX_OPTIONS = { where: `status = 'active' AND flock_status = 'i
 @Index('chickens_discover_index', ['createdAt', 'id'], DISCOVER_INDEX_OPTIONS)
 @Index('chickens_discover_province_index', ['province', 'createdAt', 'id'], DISCOVER_INDEX_OPTIONS)
 @Index('chickens_discover_breed_index', ['breed', 'createdAt', 'id'], DISCOVER_INDEX_OPTIONS)
+@Index(
+  'chickens_discover_province_breed_index',
+  ['province', 'breed', 'createdAt', 'id'],
+  DISCOVER_INDEX_OPTIONS,
+)
 @Index('chickens_search_age_index', { synchronize: false })
 @Check('chickens_weight_check', 'weight_kg BETWEEN 0.1 AND 10')
 @Check('chickens_like_count_check', 'like_count >= 0')

@@ -29,6 +29,8 @@ export function buildPoolConfig(settings: Settings): pg.PoolConfig {
     // These two make PostgreSQL release the locks of a connection that the instance has given up.
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
+    // Every query here is short. Starting parallel workers or compiling a plan takes longer than running it.
+    options: '-c max_parallel_workers_per_gather=0 -c jit=off',
     // A client without an error listener crashes the process. Its queries receive the same error.
     onConnect: (client) => void client.on('error', noop),
   };

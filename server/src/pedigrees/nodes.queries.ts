@@ -10,7 +10,7 @@ import type { NodeKind, NodeRow } from './pedigrees.mappers.js';
 import type { NodeFilters } from './pedigrees.schemas.js';
 
 /** A query with the aliases `node` and `owner`. Its raw rows are `{ node: NodeRow }`. */
-type NodeQuery = SelectQueryBuilder<ObjectLiteral>;
+export type NodeQuery = SelectQueryBuilder<ObjectLiteral>;
 
 /** A name-only ancestor has the status `active`, so it is visible whenever its owner is. */
 const NODES_TABLE = `(

@@ -3,7 +3,14 @@ import { EntityManager } from 'typeorm';
 import { buildPage, DEFAULT_PAGE_SIZE, type Page } from '../common/pagination.js';
 import { lockLineage } from './lineage-rules.js';
 import { linkParent } from './link-parent.js';
-import { applyNodeFilters, getNodeById, selectOwnNodes, selectParentCandidates } from './nodes.queries.js';
+import {
+  applyNodeFilters,
+  getNodeById,
+  type NodeQuery,
+  selectOwnNodes,
+  selectParentCandidates,
+  selectReadableNodes,
+} from './nodes.queries.js';
 import { getParentCandidate } from './parent-link-rules.js';
 import { PARENT_ROLES, ParentLink } from './parent-link.entity.js';
 import { type NodeKind, type NodeRow, toNamedNodeDto } from './pedigrees.mappers.js';
@@ -23,6 +30,24 @@ interface CandidateRow {
 
 const IS_OWN_EXPRESSION = '(node.owner_id = :viewerId)';
 
+function listCandidateRows(
+  query: NodeQuery,
+  { cursor, ...filters }: ParentCandidatesQuery,
+): Promise<CandidateRow[]> {
+  applyNodeFilters(query, filters)
+    .addSelect(IS_OWN_EXPRESSION, 'isOwn')
+    .addSelect('node.created_at', 'createdAt')
+    .andWhere(`node.sex <> 'unknown'`)
+    .orderBy({ '"isOwn"': 'DESC', 'node.created_at': 'DESC', 'node.id': 'DESC' })
+    .limit(DEFAULT_PAGE_SIZE + 1);
+  if (cursor) {
+    const [isOwn, createdAt, id] = cursor;
+    const condition = `(${IS_OWN_EXPRESSION}, node.created_at, node.id) < (:isOwn, :createdAt, :id)`;
+    query.andWhere(condition, { isOwn, createdAt, id });
+  }
+  return query.getRawMany<CandidateRow>();
+}
+
 @Injectable()
 export class ParentsService {
   constructor(
@@ -31,23 +56,16 @@ export class ParentsService {
   ) {}
 
   /** Lists the user's own chickens and ancestors before the chickens of matched users, each newest first. */
-  async listCandidates(
-    userId: string,
-    { cursor, ...filters }: ParentCandidatesQuery,
-  ): Promise<Page<NamedNodeDto>> {
-    const query = applyNodeFilters(selectParentCandidates(this.manager, userId), filters)
-      .addSelect(IS_OWN_EXPRESSION, 'isOwn')
-      .addSelect('node.created_at', 'createdAt')
-      .andWhere(`node.sex <> 'unknown'`)
-      .orderBy({ '"isOwn"': 'DESC', 'node.created_at': 'DESC', 'node.id': 'DESC' })
-      .limit(DEFAULT_PAGE_SIZE + 1);
-    if (cursor) {
-      const [isOwn, createdAt, id] = cursor;
-      const condition = `(${IS_OWN_EXPRESSION}, node.created_at, node.id) < (:isOwn, :createdAt, :id)`;
-      query.andWhere(condition, { isOwn, createdAt, id });
-    }
+  async listCandidates(userId: string, request: ParentCandidatesQuery): Promise<Page<NamedNodeDto>> {
+    // A page of the user's own nodes needs no read of the matches and their chickens.
+    const ownQuery = selectReadableNodes(this.manager, userId).andWhere(IS_OWN_EXPRESSION);
+    const ownRows = await listCandidateRows(ownQuery, request);
+    const rows =
+      ownRows.length > DEFAULT_PAGE_SIZE
+        ? ownRows
+        : await listCandidateRows(selectParentCandidates(this.manager, userId), request);
     return buildPage(
-      await query.getRawMany<CandidateRow>(),
+      rows,
       (row) => toNamedNodeDto(row.node),
       (row) => [row.isOwn, row.createdAt, row.node.id],
     );

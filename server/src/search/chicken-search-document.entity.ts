@@ -5,6 +5,8 @@ import { TimestampColumn } from '../database/column.decorators.js';
 /** Triggers keep one row for each active, in-flock chicken of an active owner. */
 @Entity('chicken_search_documents')
 @Index(['createdAt', 'chickenId'])
+@Index(['breed', 'createdAt', 'chickenId'])
+@Index(['province', 'createdAt', 'chickenId'])
 @Index('chicken_search_documents_suffixes_index', { synchronize: false })
 export class ChickenSearchDocument {
   @PrimaryColumn('uuid')
@@ -15,11 +17,9 @@ export class ChickenSearchDocument {
   @Column('tsvector')
   suffixes: string;
 
-  @Index()
   @Column('text')
   breed: string;
 
-  @Index()
   @Column('text')
   province: string;
 

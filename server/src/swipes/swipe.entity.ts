@@ -10,7 +10,7 @@ const LIKES_ONLY = { where: `action = 'like'` };
 
 @Entity('swipes')
 @Index('swipes_likes_sent_index', ['userId', 'createdAt', 'chickenId'], LIKES_ONLY)
-@Index('swipes_likes_received_index', ['chickenOwnerId', 'userId', 'createdAt'], LIKES_ONLY)
+@Index('swipes_likes_received_index', ['chickenOwnerId', 'userId', 'createdAt', 'chickenId'], LIKES_ONLY)
 export class Swipe {
   @PrimaryColumn('uuid')
   @ForeignKey(() => User)

@@ -13,6 +13,7 @@ export type ViewingStatus = (typeof VIEWING_STATUSES)[number];
 
 @Entity('viewings')
 @Index(['matchId', 'startsAt'])
+@Index('viewings_accepted_index', ['startsAt'], { where: `status = 'accepted'` })
 @Check('viewings_coordinates_check', '(lat IS NULL) = (lng IS NULL)')
 export class Viewing {
   @PrimaryGeneratedColumn('uuid')
