@@ -1,4 +1,4 @@
-import { getRelativeDate } from './seed-dates.js';
+import { getRelativeDate } from '../relative-date.js';
 import type { ChickenIds, SeedClients } from './seed-flocks.js';
 
 /** A line of three generations, with a name-only ancestor above it and a parent request from another user. */

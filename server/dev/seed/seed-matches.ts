@@ -1,7 +1,7 @@
+import { getRelativeDate } from '../relative-date.js';
 import { fromBangkokWallClock } from '../../src/common/bangkok-time.js';
 import type { SwipeResultDto } from '../../src/swipes/swipes.schemas.js';
 import type { SeedClient } from './seed-client.js';
-import { getRelativeDate } from './seed-dates.js';
 import type { ChickenIds, SeedClients } from './seed-flocks.js';
 
 /** Gives the test logins waiting likes, favorites, matches, conversations, a viewing and a share link. */

@@ -54,22 +54,22 @@ function assertCountsAreValid({ eggCount, fertileCount, hatchedCount }: ClutchFi
   }
 }
 
-/** Checks only what differs from `stored`, so that a clutch stays editable after a parent becomes unavailable. */
+/** Checks only what differs from `storedClutch`, so that a clutch stays editable after a parent becomes unavailable. */
 async function assertParentsAreValid(
   manager: EntityManager,
   ownerId: string,
   clutch: ClutchFields,
-  stored?: ClutchFields,
+  storedClutch?: ClutchFields,
 ): Promise<void> {
   for (const role of PARENT_ROLES) {
     const field = `${role}Id` as const;
-    const isParentChanged = clutch[field] !== stored?.[field];
+    const isParentChanged = clutch[field] !== storedClutch?.[field];
     if (isParentChanged) {
       // Prevents the deletion of a name-only ancestor until the clutch has committed.
       await lockLineage(manager);
       assertSexFitsRole(await getParentCandidate(manager, ownerId, role, clutch[field]), role);
     }
-    if (!isParentChanged && clutch.setDate === stored?.setDate) continue;
+    if (!isParentChanged && clutch.setDate === storedClutch?.setDate) continue;
     const { id, hatchDate } = await getNodeById(selectAllNodes(manager), clutch[field]);
     if (hatchDate && hatchDate > clutch.setDate) {
       throw new FieldError(
@@ -85,9 +85,9 @@ export async function assertClutchIsValid(
   manager: EntityManager,
   ownerId: string,
   clutch: ClutchFields,
-  stored?: ClutchFields,
+  storedClutch?: ClutchFields,
 ): Promise<void> {
   assertDatesAreValid(clutch);
   assertCountsAreValid(clutch);
-  await assertParentsAreValid(manager, ownerId, clutch, stored);
+  await assertParentsAreValid(manager, ownerId, clutch, storedClutch);
 }

@@ -101,12 +101,12 @@ export class HealthRecordsService {
     request: UpdateHealthRecordRequest,
   ): Promise<HealthRecordDto> {
     await this.manager.transaction(async (manager) => {
-      const stored = await manager.findOne(HealthRecord, {
+      const storedRecord = await manager.findOne(HealthRecord, {
         where: { id, ownerId },
         lock: { mode: 'pessimistic_write' },
       });
-      if (!stored) throw new NotFoundError('Health record', id);
-      const record = { ...stored, ...request };
+      if (!storedRecord) throw new NotFoundError('Health record', id);
+      const record = { ...storedRecord, ...request };
       assertDatesAreValid(record);
       await manager.save(HealthRecord, record);
       await scheduleHealthReminder(manager, ownerId, record);

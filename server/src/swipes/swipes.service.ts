@@ -44,12 +44,12 @@ export class SwipesService {
   }
 
   private async likeChicken(like: NewSwipe, clientId: string): Promise<SwipeResultDto> {
-    const completed = await this.manager.transaction((manager) => saveLike(manager, like, clientId));
-    if (!completed) return {};
+    const completedMatch = await this.manager.transaction((manager) => saveLike(manager, like, clientId));
+    if (!completedMatch) return {};
 
-    const match = await getMatchById(this.manager, completed.matchId, like.userId);
-    if (!completed.isReplay) {
-      const ownerMatch = await getMatchById(this.manager, completed.matchId, like.chickenOwnerId);
+    const match = await getMatchById(this.manager, completedMatch.matchId, like.userId);
+    if (!completedMatch.isReplay) {
+      const ownerMatch = await getMatchById(this.manager, completedMatch.matchId, like.chickenOwnerId);
       this.realtime.emitToUser(like.userId, 'match:new', match);
       this.realtime.emitToUser(like.chickenOwnerId, 'match:new', ownerMatch);
     }

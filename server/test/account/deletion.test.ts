@@ -131,18 +131,26 @@ it("hides the user's messages and keeps the other member's", async () => {
   expect(getItemIds(await userB.get(`/matches/${match.id}/messages`))).toEqual([messageB.id]);
 });
 
-it("cancels future viewings, and sends the other member only that member's proposal", async () => {
+it("cancels both members' future viewings", async () => {
+  await proposeViewing(userA, match).expect(201);
+  await proposeViewing(userB, match).expect(201);
+
+  await deleteAccount(userA);
+
+  const { viewings } = await searchTables(app, [match.id]);
+  expect(viewings.map((viewing) => viewing.status)).toEqual(['cancelled', 'cancelled']);
+});
+
+it("emits viewing:update to the other member for that member's proposal only", async () => {
   await proposeViewing(userA, match).expect(201);
   const { body: viewingB } = await proposeViewing(userB, match).expect(201);
   const socket = await connectSocket(app, userB);
   const updates = recordEvents(socket, 'viewing:update');
 
-  await deleteAccount(userA);
+  await Promise.all([waitForEvent(socket, 'viewing:update'), deleteAccount(userA)]);
 
   await flushEvents(socket);
   expect(updates).toMatchObject([{ id: viewingB.id, status: 'cancelled' }]);
-  const { viewings } = await searchTables(app, [match.id]);
-  expect(viewings.map((viewing) => viewing.status)).toEqual(['cancelled', 'cancelled']);
 });
 
 it("hides the place of the user's viewing proposal", async () => {

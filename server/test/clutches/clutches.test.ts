@@ -7,11 +7,10 @@ import {
   getRejection,
   getRelativeDate,
   insertRooster,
-  listPages,
   postClutch,
 } from '../support/breeding.js';
 import { createMatchedUsers, createUser, insertBlock } from '../support/factories.js';
-import { getItemIds } from '../support/http-client.js';
+import { fetchItemsByPage, getItemIds } from '../support/http-client.js';
 import { listJobs, runJobs } from '../support/jobs.js';
 import { getPushes, registerDeviceToken } from '../support/notifications.js';
 import { useTestApp } from '../support/test-app.js';
@@ -159,7 +158,7 @@ describe('lists', () => {
         range(22).map(async () => createClutch(owner, await createAncestor(owner), dam, { hatchedCount: 1 })),
       );
 
-      const pages = await listPages(owner, path);
+      const pages = await fetchItemsByPage(owner, path);
 
       expect(pages.map((items) => items.length)).toEqual([20, 2]);
       expect(new Set(pages.flat().map((item) => item.sire.id)).size).toBe(22);

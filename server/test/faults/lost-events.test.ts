@@ -13,7 +13,7 @@ import {
 } from './support/instances.js';
 
 /** User A's socket is on the first instance, and user B's on the second. */
-async function createSplitChat(secondOverrides = {}) {
+async function createCrossInstanceChat(secondOverrides = {}) {
   const settings = await createFaultSettings();
   const firstApp = await startProxiedApp(settings);
   const secondApp = await startProxiedApp({ ...settings, ...secondOverrides });
@@ -38,7 +38,7 @@ it.each([
   ['closed', (proxy) => proxy.cutConnections()],
   ['hung', (proxy) => proxy.hangConnections()],
 ])('closes the transports after a %s LISTEN connection is replaced', async (_description, startOutage) => {
-  const { firstApp, secondApp, userB, socketB, disconnectReason } = await createSplitChat();
+  const { firstApp, secondApp, userB, socketB, disconnectReason } = await createCrossInstanceChat();
 
   startOutage(secondApp.proxy);
   await secondApp.anonymous.get('/health').expect(503);
@@ -52,7 +52,7 @@ it.each([
 });
 
 it('closes the transports after another instance lost its connections while it published', async () => {
-  const { firstApp, userB, disconnectReason } = await createSplitChat({ DATABASE_TIMEOUT_MS: 600_000 });
+  const { firstApp, userB, disconnectReason } = await createCrossInstanceChat({ DATABASE_TIMEOUT_MS: 600_000 });
 
   firstApp.proxy.cutConnections();
   emitMessage(firstApp, userB, 'สวัสดีครับ');
@@ -63,7 +63,7 @@ it('closes the transports after another instance lost its connections while it p
 });
 
 it('closes the transports after another instance failed to publish an event above the NOTIFY limit', async () => {
-  const { firstApp, match, userA, disconnectReason } = await createSplitChat({
+  const { firstApp, match, userA, disconnectReason } = await createCrossInstanceChat({
     DATABASE_TIMEOUT_MS: 600_000,
   });
   await firstApp.manager.query('ALTER TABLE socket_io_attachments ADD CHECK (payload IS NULL)');
@@ -74,7 +74,7 @@ it('closes the transports after another instance failed to publish an event abov
 });
 
 it('closes the transports after the heartbeat of another instance times out', async () => {
-  const { firstApp, disconnectReason } = await createSplitChat();
+  const { firstApp, disconnectReason } = await createCrossInstanceChat();
 
   firstApp.proxy.cutConnections();
 

@@ -5,17 +5,17 @@ import {
   createHealthRecord,
   getRejection,
   getRelativeDate,
-  listPages,
   postHealthRecords,
 } from '../support/breeding.js';
 import { setSystemTime } from '../support/clock.js';
 import { createUser, insertBlock, insertChicken } from '../support/factories.js';
+import { fetchItemsByPage } from '../support/http-client.js';
 import { useTestApp } from '../support/test-app.js';
 
 const app = useTestApp();
 let owner, otherUser, chicken;
 
-const listRecords = async () => (await listPages(owner, `/chickens/${chicken.id}/health-records`)).flat();
+const listRecords = async () => (await fetchItemsByPage(owner, `/chickens/${chicken.id}/health-records`)).flat();
 
 beforeEach(async () => {
   [owner, otherUser] = await Promise.all([createUser(app), createUser(app)]);

@@ -3,8 +3,8 @@ import { Chicken } from '../../src/chickens/chicken.entity.js';
 import { Match } from '../../src/matches/match.entity.js';
 import { Swipe } from '../../src/swipes/swipe.entity.js';
 import { createMatchedUsers, createUser, insertChicken, insertSwipe } from '../support/factories.js';
-import { getItemIds } from '../support/http-client.js';
-import { fetchAllPages, INVISIBLE_USER_CASES } from '../support/search.js';
+import { fetchAllPages, getItemIds } from '../support/http-client.js';
+import { INVISIBLE_USER_CASES } from '../support/search.js';
 import { useTestApp } from '../support/test-app.js';
 
 const EMPTY_PAGE = { items: [], nextCursor: null, totalCount: 0 };

@@ -7,7 +7,7 @@ import { useTestApp } from '../support/test-app.js';
 const app = useTestApp();
 
 /** Sends a push to `user` and returns the tokens that received it. */
-async function listReachedTokens(user) {
+async function listPushedTokens(user) {
   const startIndex = app.senders.pushes.length;
   await app.nest
     .get(PushService)
@@ -23,7 +23,7 @@ describe('PUT /device-tokens', () => {
       await registerDeviceToken(await signIn(app, user.identifier)),
     ];
 
-    expect((await listReachedTokens(user)).sort()).toEqual(tokens.sort());
+    expect((await listPushedTokens(user)).sort()).toEqual(tokens.sort());
   });
 
   it("replaces the session's previous token", async () => {
@@ -32,7 +32,7 @@ describe('PUT /device-tokens', () => {
 
     const newToken = await registerDeviceToken(user);
 
-    expect(await listReachedTokens(user)).toEqual([newToken]);
+    expect(await listPushedTokens(user)).toEqual([newToken]);
   });
 
   it('gives a token to the last account that registered it', async () => {
@@ -41,8 +41,8 @@ describe('PUT /device-tokens', () => {
 
     await registerDeviceToken(lastUser, token);
 
-    expect(await listReachedTokens(firstUser)).toEqual([]);
-    expect(await listReachedTokens(lastUser)).toEqual([token]);
+    expect(await listPushedTokens(firstUser)).toEqual([]);
+    expect(await listPushedTokens(lastUser)).toEqual([token]);
   });
 
   it('leaves one owner when five accounts register a token at once', async () => {
@@ -51,7 +51,7 @@ describe('PUT /device-tokens', () => {
     await Promise.all(users.map((user) => registerDeviceToken(user, 'shared-token')));
 
     const reachedTokens = [];
-    for (const user of users) reachedTokens.push(...(await listReachedTokens(user)));
+    for (const user of users) reachedTokens.push(...(await listPushedTokens(user)));
     expect(reachedTokens).toEqual(['shared-token']);
   });
 
@@ -60,7 +60,7 @@ describe('PUT /device-tokens', () => {
 
     await Promise.all(Array.from({ length: 5 }, () => registerDeviceToken(user)));
 
-    expect(await listReachedTokens(user)).toHaveLength(1);
+    expect(await listPushedTokens(user)).toHaveLength(1);
   });
 
   it('is undone by sign-out', async () => {
@@ -69,7 +69,7 @@ describe('PUT /device-tokens', () => {
 
     await user.post('/auth/sign-out').expect(204);
 
-    expect(await listReachedTokens(user)).toEqual([]);
+    expect(await listPushedTokens(user)).toEqual([]);
   });
 
   it.each([

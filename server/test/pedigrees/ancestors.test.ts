@@ -9,11 +9,10 @@ import {
   createClutch,
   getRejection,
   insertHen,
-  listPages,
   setParents,
 } from '../support/breeding.js';
 import { createUser } from '../support/factories.js';
-import { getItemIds } from '../support/http-client.js';
+import { fetchItemsByPage, getItemIds } from '../support/http-client.js';
 import { useTestApp } from '../support/test-app.js';
 
 const app = useTestApp();
@@ -77,7 +76,7 @@ it.each(['เเดง', 'a-๑๗'])('finds an ancestor by %s', async (query) =
 it('pages the list', async () => {
   await insertAncestors(24);
 
-  expect((await listPages(owner, '/ancestors')).map((items) => items.length)).toEqual([20, 5]);
+  expect((await fetchItemsByPage(owner, '/ancestors')).map((items) => items.length)).toEqual([20, 5]);
 });
 
 it('gives an ancestor parents of its own', async () => {

@@ -7,11 +7,10 @@ import {
   getRejection,
   insertHen,
   insertRooster,
-  listPages,
   setParents,
 } from '../support/breeding.js';
 import { createMatchedUsers, createUser, insertBlock, insertChicken } from '../support/factories.js';
-import { getItemIds } from '../support/http-client.js';
+import { fetchItemsByPage, getItemIds } from '../support/http-client.js';
 import { useTestApp } from '../support/test-app.js';
 
 const app = useTestApp();
@@ -96,7 +95,7 @@ describe('PUT /chickens/:id/parents', () => {
   });
 
   it('accepts one of two concurrent links that share no node but close a cycle', async () => {
-    const raceLinks = async () => {
+    const saveConcurrentLinks = async () => {
       const [first, second, third, fourth] = await Promise.all(range(4).map(() => createAncestor(owner)));
       await setParents(owner, first, { sireId: second.id });
       await setParents(owner, third, { sireId: fourth.id });
@@ -107,7 +106,7 @@ describe('PUT /chickens/:id/parents', () => {
       return responses.map((response) => response.status).sort();
     };
 
-    expect(await Promise.all(range(8).map(raceLinks))).toEqual(Array(8).fill([200, 400]));
+    expect(await Promise.all(range(8).map(saveConcurrentLinks))).toEqual(Array(8).fill([200, 400]));
   });
 
   it("answers 404 for another user's child", async () => {
@@ -170,7 +169,7 @@ describe('GET /parent-candidates', () => {
     const createdAt = new Date('2026-12-01');
     await Promise.all(range(43).map((index) => insertHen(app, index % 2 ? userA : userB, { createdAt })));
 
-    const pages = await listPages(userA, '/parent-candidates');
+    const pages = await fetchItemsByPage(userA, '/parent-candidates');
 
     expect(pages.map((items) => items.length)).toEqual([20, 20, 5]);
     expect(new Set(pages.flat().map((item) => item.id)).size).toBe(45);

@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { setSystemTime } from '../support/clock.js';
 import { createUser, insertChicken, insertSwipe } from '../support/factories.js';
-import { getItemIds } from '../support/http-client.js';
-import { fetchAllPages, INVISIBLE_USER_CASES } from '../support/search.js';
+import { fetchAllPages, getItemIds } from '../support/http-client.js';
+import { INVISIBLE_USER_CASES } from '../support/search.js';
 import { useTestApp } from '../support/test-app.js';
 
 const app = useTestApp();

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createUser, insertChicken } from '../support/factories.js';
-import { getItemIds } from '../support/http-client.js';
-import { fetchAllPages, INVISIBLE_USER_CASES } from '../support/search.js';
+import { fetchAllPages, getItemIds } from '../support/http-client.js';
+import { INVISIBLE_USER_CASES } from '../support/search.js';
 import { useTestApp } from '../support/test-app.js';
 
 const app = useTestApp();

@@ -1,11 +1,8 @@
-import dayjs from 'dayjs';
 import { randomUUID } from 'node:crypto';
-import { getBangkokToday } from '../../src/common/bangkok-time.js';
+import { getRelativeDate } from '../../dev/relative-date.js';
 import { insertChicken } from './factories.js';
 
-/** Returns the date that is `dayCount` days after today in Bangkok. */
-export const getRelativeDate = (dayCount) =>
-  dayjs(getBangkokToday()).add(dayCount, 'day').format('YYYY-MM-DD');
+export { getRelativeDate };
 
 export const insertRooster = (app, owner, overrides = {}) =>
   insertChicken(app, owner, { sex: 'rooster', ...overrides });
@@ -68,18 +65,6 @@ export async function createClutch(owner, sire, dam, overrides = {}) {
 
 export function postChicks(owner, clutch, bandNumbers, clientId = randomUUID()) {
   return owner.post(`/clutches/${clutch.id}/chicks`, { clientId, bandNumbers });
-}
-
-/** Returns the items of each page. */
-export async function listPages(user, path) {
-  const pages = [];
-  let cursor;
-  do {
-    const { body } = await user.get(path, { cursor }).expect(200);
-    pages.push(body.items);
-    cursor = body.nextCursor;
-  } while (cursor);
-  return pages;
 }
 
 /** Returns the error code of `response`, followed by the names of the rejected fields. */

@@ -18,3 +18,19 @@ export function createHttpClient(url, accessToken?) {
 export function getItemIds(response) {
   return response.body.items.map((item) => item.id);
 }
+
+/** Follows `nextCursor` to the end, and returns the body of each page. */
+export async function fetchAllPages(user, path, query = {}) {
+  const pages = [];
+  let cursor;
+  do {
+    const { body } = await user.get(path, { ...query, cursor }).expect(200);
+    pages.push(body);
+    cursor = body.nextCursor;
+  } while (cursor);
+  return pages;
+}
+
+export async function fetchItemsByPage(user, path) {
+  return (await fetchAllPages(user, path)).map((page) => page.items);
+}

@@ -1,5 +1,5 @@
-import dayjs from 'dayjs';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { getRelativeDate } from '../../dev/relative-date.js';
 import { changeIdentifier, generatePhone } from './accounts.js';
 import { postSwipe, sendText } from './chat.js';
 import { createUser } from './factories.js';
@@ -8,8 +8,6 @@ import { reportUser } from './moderation.js';
 import { registerDeviceToken } from './notifications.js';
 import { connectSocket } from './sockets.js';
 import { answerViewing, proposeViewing } from './viewings.js';
-
-export const addDaysToToday = (dayCount) => dayjs().add(dayCount, 'day').format('YYYY-MM-DD');
 
 async function createResource(user, path, fields) {
   return (await user.post(path, { clientId: randomUUID(), ...fields }).expect(201)).body;
@@ -40,7 +38,7 @@ export function buildChickenFields({ marker }, overrides = {}) {
     ...texts,
     breed: 'other',
     sex: 'hen',
-    hatchDate: addDaysToToday(-700),
+    hatchDate: getRelativeDate(-700),
     weightKg: 2.5,
     ...overrides,
   };
@@ -63,9 +61,9 @@ async function createChickens(user, otherUser) {
     hen,
     video,
     shareToken: shareLink.url.split('/').at(-1),
-    youngHen: await createMarkedChicken(user, { hatchDate: addDaysToToday(-79) }),
+    youngHen: await createMarkedChicken(user, { hatchDate: getRelativeDate(-79) }),
     otherRooster: await createMarkedChicken(otherUser, { sex: 'rooster' }),
-    otherYoungHen: await createMarkedChicken(otherUser, { hatchDate: addDaysToToday(-79) }),
+    otherYoungHen: await createMarkedChicken(otherUser, { hatchDate: getRelativeDate(-79) }),
     unattachedPhoto: await uploadPhoto(user),
   };
 }
@@ -123,15 +121,15 @@ async function createRecords({ user, hen, otherRooster }) {
   await createResource(user, '/health-records', {
     chickenIds: [hen.id],
     type: 'newcastle',
-    date: addDaysToToday(-5),
-    nextDueDate: addDaysToToday(30),
+    date: getRelativeDate(-5),
+    nextDueDate: getRelativeDate(30),
     note,
   });
   const [healthRecord] = (await user.get(`/chickens/${hen.id}/health-records`).expect(200)).body.items;
   const clutch = await createResource(user, '/clutches', {
     sireId: otherRooster.id,
     damId: hen.id,
-    setDate: addDaysToToday(-100),
+    setDate: getRelativeDate(-100),
     eggCount: 10,
     hatchedCount: 8,
     note,

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { Match } from '../../src/matches/match.entity.js';
 import { createMatchedUsers, createUser, insertChicken } from '../support/factories.js';
-import { getItemIds } from '../support/http-client.js';
-import { fetchAllPages, INVISIBLE_USER_CASES } from '../support/search.js';
+import { fetchAllPages, getItemIds } from '../support/http-client.js';
+import { INVISIBLE_USER_CASES } from '../support/search.js';
 import { useTestApp } from '../support/test-app.js';
 
 const app = useTestApp();

@@ -1,4 +1,4 @@
-import { toBangkokWallClock } from '../../src/common/bangkok-time.js';
+import { toBangkokWallClock } from '../src/common/bangkok-time.js';
 
 /** Returns the date in Bangkok that is `dayCount` days from today. */
 export function getRelativeDate(dayCount: number): string {
