@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { Chicken } from '../../src/chickens/chicken.entity.js';
 import { flushEvents, getMatch, postSwipe } from '../support/chat.js';
+import { createChicken } from '../support/chickens.js';
 import { createMatchedUsers, createUser, insertChicken } from '../support/factories.js';
 import { getItemIds } from '../support/http-client.js';
 import { connectSocket, recordEvents, waitForEvent } from '../support/sockets.js';
@@ -71,6 +72,24 @@ it('records the most recently liked chicken that is active', async () => {
   const { body } = await postSwipe(userA, userB.chicken, 'like');
 
   expect(body.match.myChicken.id).toBe(expectedChicken.id);
+});
+
+it('creates no match when a user who has liked adds a first chicken', async () => {
+  const [user, owner] = await Promise.all([createUser(app), createOwner()]);
+  await postSwipe(user, owner.chicken, 'like').expect(200, {});
+
+  await createChicken(app, user);
+
+  expect(getItemIds(await user.get('/matches'))).toEqual([]);
+});
+
+it('counts a like that the user made before having a chicken', async () => {
+  const [user, owner] = await Promise.all([createUser(app), createOwner()]);
+  await postSwipe(user, owner.chicken, 'like').expect(200, {});
+
+  const { body } = await postSwipe(owner, await createChicken(app, user), 'like');
+
+  expect(body.match.otherUser.id).toBe(user.id);
 });
 
 it('runs the match check again for a repeated like', async () => {
