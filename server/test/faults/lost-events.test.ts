@@ -52,7 +52,9 @@ it.each([
 });
 
 it('closes the transports after another instance lost its connections while it published', async () => {
-  const { firstApp, userB, disconnectReason } = await createCrossInstanceChat({ DATABASE_TIMEOUT_MS: 600_000 });
+  const { firstApp, userB, disconnectReason } = await createCrossInstanceChat({
+    DATABASE_TIMEOUT_MS: 600_000,
+  });
 
   firstApp.proxy.cutConnections();
   emitMessage(firstApp, userB, 'สวัสดีครับ');

@@ -1,12 +1,7 @@
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import {
-  createHealthRecord,
-  getRejection,
-  getRelativeDate,
-  postHealthRecords,
-} from '../support/breeding.js';
+import { createHealthRecord, getRejection, getRelativeDate, postHealthRecords } from '../support/breeding.js';
 import { setSystemTime } from '../support/clock.js';
 import { createUser, insertBlock, insertChicken } from '../support/factories.js';
 import { fetchItemsByPage } from '../support/http-client.js';
@@ -15,7 +10,8 @@ import { useTestApp } from '../support/test-app.js';
 const app = useTestApp();
 let owner, otherUser, chicken;
 
-const listRecords = async () => (await fetchItemsByPage(owner, `/chickens/${chicken.id}/health-records`)).flat();
+const listRecords = async () =>
+  (await fetchItemsByPage(owner, `/chickens/${chicken.id}/health-records`)).flat();
 
 beforeEach(async () => {
   [owner, otherUser] = await Promise.all([createUser(app), createUser(app)]);

@@ -4,13 +4,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
 import { Ancestor } from '../../src/pedigrees/ancestor.entity.js';
 import { ParentLink } from '../../src/pedigrees/parent-link.entity.js';
-import {
-  createAncestor,
-  createClutch,
-  getRejection,
-  insertHen,
-  setParents,
-} from '../support/breeding.js';
+import { createAncestor, createClutch, getRejection, insertHen, setParents } from '../support/breeding.js';
 import { createUser } from '../support/factories.js';
 import { fetchItemsByPage, getItemIds } from '../support/http-client.js';
 import { useTestApp } from '../support/test-app.js';

@@ -6,7 +6,9 @@ import { buildChickenFields } from '../../support/scenario.js';
 import { buildViewing } from '../../support/viewings.js';
 
 const buildEmptyRequest = () => ({});
-const createIdRequestBuilder = (resourceName) => (scenario) => ({ params: { id: scenario[resourceName].id } });
+const createIdRequestBuilder = (resourceName) => (scenario) => ({
+  params: { id: scenario[resourceName].id },
+});
 const addClientId = (fields) => ({ clientId: randomUUID(), ...fields });
 
 /** Need no token. */
