@@ -3,6 +3,7 @@ import { DEFAULT_PAGE_SIZE, paginateNewestFirst, type TimeCursor } from '../comm
 import type { SearchTerm } from './search-terms.service.js';
 
 const NEWEST_DOCUMENT_COUNT = 4000;
+const SAMPLE_DOCUMENT_COUNT = 500;
 
 interface DocumentTable {
   name: string;
@@ -31,21 +32,38 @@ function buildPrefixQuery(word: string): string {
   return `'${word.replace(/['\\]/g, '\\$&')}':*`;
 }
 
-/** Requires each term to match the `suffixes` or one of the `codeColumns` of the alias `document`. */
-function applySearchTerms<Entity extends ObjectLiteral>(
-  query: SelectQueryBuilder<Entity>,
+/** Returns for each term a condition on the `suffixes` and `codeColumns` of `document`, and sets its parameters. */
+function bindTermConditions(
+  query: SelectQueryBuilder<ObjectLiteral>,
   terms: SearchTerm[],
   codeColumns: DocumentTable['codeColumns'],
-): void {
-  for (const [index, { word, codes }] of terms.entries()) {
+): string[] {
+  return terms.map(({ word, codes }, index) => {
     const conditions = [`document.suffixes @@ CAST(:prefix${index} AS tsquery)`];
     query.setParameter(`prefix${index}`, buildPrefixQuery(word));
     for (const column of codeColumns.filter((name) => codes[name].length > 0)) {
       conditions.push(`document.${column} = ANY(:${column}Codes${index})`);
       query.setParameter(`${column}Codes${index}`, codes[column]);
     }
-    query.andWhere(`(${conditions.join(' OR ')})`);
-  }
+    return `(${conditions.join(' OR ')})`;
+  });
+}
+
+/** Returns the one of `conditions` that the fewest documents of the subquery `sampleSql` match. */
+async function findRarestCondition(
+  query: SelectQueryBuilder<ObjectLiteral>,
+  conditions: string[],
+  sampleSql: string,
+): Promise<string | undefined> {
+  if (conditions.length <= 1) return conditions[0];
+  const counts = conditions.map((condition) => `count(*) FILTER (WHERE ${condition})`);
+  const row = await query
+    .createQueryBuilder()
+    .select(`array_position(ARRAY[${counts.join()}], least(${counts.join()})) - 1`, 'index')
+    .from(sampleSql, 'document')
+    .setParameters(query.getParameters())
+    .getRawOne<{ index: number }>();
+  return row && conditions[row.index];
 }
 
 /**
@@ -61,7 +79,7 @@ export async function findMatchingRows<Row>(
 ): Promise<Row[]> {
   const sortColumns: [string, string] = ['document.created_at', `document.${table.idColumn}`];
   const joinCondition = `document.${table.idColumn} = ${table.joinedId}`;
-  applySearchTerms(query, terms, table.codeColumns);
+  const termConditions = bindTermConditions(query, terms, table.codeColumns);
   paginateNewestFirst(query, sortColumns, cursor);
 
   // Common words fill the page from the newest documents. On the whole table the planner may estimate
@@ -72,11 +90,17 @@ export async function findMatchingRows<Row>(
     cursor,
   ).limit(NEWEST_DOCUMENT_COUNT);
   for (const condition of documentConditions) newestDocuments.andWhere(condition);
-  const rows = await query
-    .clone()
-    .innerJoin(newestDocuments.getQuery(), 'document', joinCondition)
-    .getRawMany<Row>();
+  const newestQuery = query.clone().innerJoin(newestDocuments.getQuery(), 'document', joinCondition);
+  for (const condition of termConditions) newestQuery.andWhere(condition);
+  const rows = await newestQuery.getRawMany<Row>();
   if (rows.length > DEFAULT_PAGE_SIZE) return rows;
+
+  // The GIN index reads every match of each prefix that it is given. IS TRUE keeps a term away from it.
+  const sampleSql = newestDocuments.limit(SAMPLE_DOCUMENT_COUNT).getQuery();
+  const rarestCondition = await findRarestCondition(query, termConditions, sampleSql);
+  for (const condition of termConditions) {
+    query.andWhere(condition === rarestCondition ? condition : `${condition} IS TRUE`);
+  }
   for (const condition of documentConditions) query.andWhere(condition);
   return query.innerJoin(table.name, 'document', joinCondition).getRawMany<Row>();
 }
