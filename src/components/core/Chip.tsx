@@ -11,9 +11,10 @@ interface ChipProps {
   /** Set it, to true or false, when the chip is one of several choices. */
   isSelected?: boolean;
   icon?: LucideIcon;
+  leading?: ReactNode;
 }
 
-export function Chip({ label, onPress, isSelected, icon }: ChipProps): ReactNode {
+export function Chip({ label, onPress, isSelected, icon, leading }: ChipProps): ReactNode {
   const color = isSelected ? 'primary' : 'text';
   return (
     <Touchable
@@ -25,6 +26,7 @@ export function Chip({ label, onPress, isSelected, icon }: ChipProps): ReactNode
         isSelected ? 'bg-tint' : 'bg-field',
       )}
     >
+      {leading}
       {icon && <Icon icon={icon} color={color} size={16} />}
       <Text variant={isSelected ? 'smallStrong' : 'small'} color={color}>
         {label}

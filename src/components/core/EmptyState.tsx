@@ -4,12 +4,14 @@ import lacedHen from '@assets/brand/mascot-laced-hen.webp';
 import rooster from '@assets/brand/mascot-rooster.webp';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
 const MASCOTS = { bantam, hen, lacedHen, rooster };
-const MASCOT_SHARE_OF_WINDOW_HEIGHT = 0.26;
+const MASCOT_SIZE = 220;
+const SHORT_WINDOW_MASCOT_SIZE = 136;
 
 interface EmptyStateProps {
   mascot: keyof typeof MASCOTS;
@@ -22,7 +24,7 @@ interface EmptyStateProps {
 
 /** Fills its parent. Outside a list, put it in a `ScrollContainer`. */
 export function EmptyState({ mascot, title, message, action, children }: EmptyStateProps): ReactNode {
-  const size = useWindowDimensions().height * MASCOT_SHARE_OF_WINDOW_HEIGHT;
+  const size = useIsShortWindow() ? SHORT_WINDOW_MASCOT_SIZE : MASCOT_SIZE;
   return (
     <View className="w-full max-w-80 grow justify-center gap-2 self-center py-4">
       <View className="mb-3 self-center rounded-full bg-tint" style={{ padding: size * 0.05 }}>

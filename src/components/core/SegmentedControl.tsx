@@ -27,7 +27,8 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'shrink grow items-center justify-center rounded-xl px-2',
+              'items-center justify-center rounded-xl px-2',
+              options.length === 2 ? 'flex-1' : 'shrink grow',
               isSelected ? 'bg-surface dark:bg-border' : 'bg-transparent',
             )}
             style={isSelected && SHADOWS.card}

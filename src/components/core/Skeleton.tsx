@@ -9,7 +9,7 @@ export function Skeleton({ className }: { className: string }): ReactNode {
   return <View className={clsx('bg-border', className)} />;
 }
 
-/** A column of equal blocks, for a loading list. */
+/** A column of equal blocks. */
 export function SkeletonRows({
   className,
   rowCount = 4,
@@ -21,6 +21,42 @@ export function SkeletonRows({
     <View className="gap-3">
       {Array.from({ length: rowCount }, (_, index) => (
         <Skeleton key={index} className={clsx('rounded-card', className)} />
+      ))}
+    </View>
+  );
+}
+
+interface SkeletonListProps {
+  /** Gives the size and radius of each row's thumbnail. */
+  thumbnailClassName: string;
+  rowCount?: number;
+}
+
+/** Rows of a thumbnail beside two lines of text. */
+export function SkeletonList({ thumbnailClassName, rowCount = 4 }: SkeletonListProps): ReactNode {
+  return (
+    <View className="gap-3">
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} className="flex-row items-center gap-3 rounded-card bg-surface p-3">
+          <Skeleton className={thumbnailClassName} />
+          <View className="flex-1 gap-2.5">
+            <Skeleton className="h-4 w-1/2 rounded-full" />
+            <Skeleton className="h-3 w-3/4 rounded-full" />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function SkeletonForm(): ReactNode {
+  return (
+    <View className="gap-5">
+      {[0, 1, 2, 3].map((index) => (
+        <View key={index} className="gap-2">
+          <Skeleton className="h-3.5 w-24 rounded-full" />
+          <Skeleton className="h-control rounded-field" />
+        </View>
       ))}
     </View>
   );
