@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { getLatestCode } from '../support/api';
 import { getButton, getField, getOption } from '../support/locators';
 import { defineScreenshots } from '../support/screenshots';
@@ -13,7 +14,14 @@ defineScreenshots('sign-in and onboarding', async ({ t, language, openApp, captu
   await captureScreen(page, 'sign-in-error');
 
   await getField(page, t('auth.methods.phone')).fill(phoneNumber);
+  const codeRequest = new Promise<Route>((resolve) => page.route('**/auth/request', resolve, { times: 1 }));
   await getButton(page, t('auth.sendCode')).click();
+  await captureScreen(page, 'sign-in-submitting');
+
+  await (await codeRequest).continue();
+  await getField(page, t('auth.codeLabel')).fill('482');
+  await captureScreen(page, 'verify');
+
   await getField(page, t('auth.codeLabel')).fill('000000');
   await captureScreen(page, 'verify-error');
 
@@ -28,10 +36,4 @@ defineScreenshots('sign-in and onboarding', async ({ t, language, openApp, captu
   await getOption(page, /เชียงใหม่|Chiang Mai/).click();
   await getField(page, t('profile.displayName')).fill('ปี่ ญู น้ำ ล้านนาไก่แจ้ฟาร์ม');
   await captureScreen(page, 'onboarding');
-});
-
-defineScreenshots('not found', async ({ t, openApp, captureScreen }) => {
-  const page = await openApp(null, '/no/such/page');
-  await getButton(page, t('common.goHome')).waitFor();
-  await captureScreen(page, 'not-found');
 });

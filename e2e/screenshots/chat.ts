@@ -9,7 +9,7 @@ import {
 import { attachPhoto, sendTexts, typeAndSend } from '../support/chat';
 import { getButton, getField, getText } from '../support/locators';
 import { setNotificationState } from '../support/notifications';
-import { captureLoadingAndError, defineScreenshots } from '../support/screenshots';
+import { captureLoadingAndError, captureOffline, defineScreenshots } from '../support/screenshots';
 import { proposeViewing } from '../support/viewings';
 
 const LONGEST_NAME = 'ฟาร์มไก่พื้นเมืองลุ่มน้ำป่าสัก';
@@ -55,6 +55,7 @@ defineScreenshots('matches', async (context) => {
   await setNotificationState(page, { 'notification-permission': 'blocked' });
   await getText(page, 'สองแควฟาร์ม').waitFor();
   await captureScreen(page, 'matches');
+  await captureOffline(context, page, 'matches');
 
   await captureLoadingAndError(context, page, '/matches', 'matches');
 });

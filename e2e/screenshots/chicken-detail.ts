@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createUser, likeChicken } from '../support/api';
 import { getButton, getText } from '../support/locators';
-import { captureLoadingAndError, defineScreenshots } from '../support/screenshots';
+import { captureLoadingAndError, captureOffline, defineScreenshots } from '../support/screenshots';
 import { createLongTextRooster, createShowcaseRooster } from '../support/showcase';
 
 defineScreenshots('chicken detail', async (context) => {
@@ -22,6 +22,7 @@ defineScreenshots('chicken detail', async (context) => {
   await page.goto(`/chicken/${chicken.id}`);
   await getText(page, chicken.name).waitFor();
   await captureScreen(page, 'chicken-detail');
+  await captureOffline(context, page, 'chicken-detail');
   await getButton(page, t('mediaViewer.openPhoto')).click();
   await captureScreen(page, 'media-viewer');
   await getButton(page, t('common.close')).click();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createChicken, createRooster, createUser } from '../support/api';
 import { createAncestor, createClutch, getDateFromToday } from '../support/breeding';
 import { getButton, getField, getOption, getText } from '../support/locators';
-import { captureLoadingAndError, defineScreenshots } from '../support/screenshots';
+import { captureLoadingAndError, captureOffline, defineScreenshots } from '../support/screenshots';
 
 async function createClutches(user) {
   const [sire, otherSire, dam, offspring, ancestor] = await Promise.all([
@@ -38,6 +38,9 @@ defineScreenshots('clutches', async (context) => {
   const page = await openApp(user, '/clutches');
   await getText(page, t('clutches.emptyTitle')).waitFor();
   await captureScreen(page, 'clutches-empty');
+  await getOption(page, t('clutches.tabs.pairings')).click();
+  await captureScreen(page, 'clutches-pairings-empty');
+  await getOption(page, t('clutches.tabs.clutches')).click();
   await getButton(page, t('clutches.add')).click();
   await getButton(page, t('common.save')).click();
   await captureScreen(page, 'clutch-new-errors');
@@ -59,6 +62,10 @@ defineScreenshots('clutches', async (context) => {
   await captureScreen(page, 'clutch-hatched');
   await getButton(page, t('clutches.edit')).click();
   await captureScreen(page, 'clutch-edit');
+  await captureOffline(context, page, 'clutch-edit');
+  await getButton(page, t('clutches.delete')).click();
+  await captureScreen(page, 'clutch-delete');
+  await getButton(page, t('common.cancel')).click();
   await getButton(page, t('common.close')).click();
   await getText(page, 'A-02').click();
   await captureScreen(page, 'chick-edit');
@@ -69,4 +76,8 @@ defineScreenshots('clutches', async (context) => {
 
   await page.goto('/clutches');
   await captureLoadingAndError(context, page, '/clutches', 'clutches');
+
+  const clutchPath = `/clutches/${randomUUID()}`;
+  await page.goto(clutchPath);
+  await captureLoadingAndError(context, page, clutchPath, 'clutch');
 });

@@ -9,6 +9,12 @@ defineScreenshots('editor: new chicken', async ({ t, language, openApp, captureS
   const page = await openApp(await createUser({ language }), '/chicken/new');
   await getField(page, t('editor.name')).waitFor();
   await captureScreen(page, 'editor-empty');
+  await page
+    .getByRole('button', { name: t('catalog.breed') })
+    .first()
+    .click();
+  await captureScreen(page, 'breed-picker');
+  await getButton(page.getByRole('dialog'), t('common.close')).click();
 
   // The second upload fails and the fourth never ends.
   const routeActions = ['continue', 'abort', 'continue'];

@@ -1,6 +1,6 @@
 import { createChicken, createUser, likeChicken, uploadPhoto } from '../support/api';
 import { getButton, getOption, getText } from '../support/locators';
-import { captureLoadingAndError, defineScreenshots } from '../support/screenshots';
+import { captureLoadingAndError, captureOffline, defineScreenshots } from '../support/screenshots';
 
 const LONGEST_NAME = 'เจ้าพระยาทองแท้แห่งลุ่มน้ำน่าน';
 
@@ -66,6 +66,15 @@ defineScreenshots('search', async (context) => {
   await getText(page, t('search.noChickensTitle')).waitFor();
   await captureScreen(page, 'search-empty');
 
+  // A phone has its mascots in the bundle, while the preview downloads them.
+  await page.route('**/mascot-*', async (route) => route.fulfill({ response: await route.fetch() }));
+  await page.context().setOffline(true);
+  await getOption(page, t('search.scopes.users')).click();
+  await captureScreen(page, 'search-offline');
+  await page.context().setOffline(false);
+  await getText(page, t('search.noUsersTitle')).waitFor();
+  await captureScreen(page, 'search-users-empty');
+
   await captureLoadingAndError(context, page, '/search/breeds', 'search');
 });
 
@@ -82,9 +91,12 @@ defineScreenshots('user page', async (context) => {
   await page.goto(`/user/${otherUser.id}`);
   await getText(page, 'ปอมปอม').waitFor();
   await captureScreen(page, 'user');
+  await captureOffline(context, page, 'user');
 
   await getButton(page, t('users.menu')).click();
   await captureScreen(page, 'user-menu');
+  await getButton(page, t('blocks.block')).click();
+  await captureScreen(page, 'user-block');
 
   await captureLoadingAndError(context, page, `/users/${otherUser.id}`, 'user');
 
@@ -135,7 +147,8 @@ defineScreenshots('likes', async (context) => {
   await captureLoadingAndError(context, page, '/likes/received', 'likes');
 });
 
-defineScreenshots('share', async ({ t, language, openApp, captureScreen }) => {
+defineScreenshots('share', async (context) => {
+  const { t, language, openApp, captureScreen } = context;
   const owner = await createUser({ language });
   const chicken = await createChicken(owner, CHICKENS[3]);
   const page = await openApp(owner, `/chicken/${chicken.id}`);
@@ -147,4 +160,8 @@ defineScreenshots('share', async ({ t, language, openApp, captureScreen }) => {
 
   await getButton(page, t('share.revoke')).click();
   await captureScreen(page, 'share-revoke');
+
+  await captureLoadingAndError(context, page, `/chickens/${chicken.id}/share-link`, 'share', () =>
+    getButton(page, t('share.share')).click(),
+  );
 });

@@ -1,6 +1,6 @@
 import { createChicken, createRooster, createUser } from '../support/api';
 import { getText } from '../support/locators';
-import { captureLoadingAndError, defineScreenshots } from '../support/screenshots';
+import { captureLoadingAndError, captureOffline, defineScreenshots } from '../support/screenshots';
 
 defineScreenshots('favorites', async (context) => {
   const { t, language, openApp, captureScreen } = context;
@@ -20,6 +20,7 @@ defineScreenshots('favorites', async (context) => {
   await page.reload();
   await getText(page, 'ปอมปอม').waitFor();
   await captureScreen(page, 'favorites');
+  await captureOffline(context, page, 'favorites');
 
   await getText(page, 'ปอมปอม').click({ delay: 800 });
   await captureScreen(page, 'favorites-remove');

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createChicken, createRooster, createUser } from '../support/api';
-import { getDateFromToday, openField } from '../support/breeding';
+import { getDateFromToday, openDetailTab, openField } from '../support/breeding';
 import { getButton, getText, openTab } from '../support/locators';
-import { defineScreenshots } from '../support/screenshots';
+import { captureLoadingAndError, defineScreenshots } from '../support/screenshots';
 
 const RECORDS = [
   {
@@ -15,7 +15,8 @@ const RECORDS = [
   { type: 'fowl_pox', date: getDateFromToday(-200) },
 ];
 
-defineScreenshots('health records', async ({ t, language, openApp, captureScreen }) => {
+defineScreenshots('health records', async (context) => {
+  const { t, language, openApp, captureScreen } = context;
   const [owner, otherUser] = await Promise.all([createUser({ language }), createUser({ language })]);
   const [chicken, rooster] = await Promise.all([
     createChicken(owner, { name: 'ขมิ้น', bandNumber: 'A-08' }),
@@ -55,4 +56,9 @@ defineScreenshots('health records', async ({ t, language, openApp, captureScreen
   await openField(page, t('health.chickens'));
   await getButton(page, t('health.selectAll')).click();
   await captureScreen(page, 'health-chickens');
+
+  await page.goto(`/chicken/${chicken.id}`);
+  await captureLoadingAndError(context, page, `/chickens/${chicken.id}/health-records`, 'health', () =>
+    openDetailTab(page, t('chickenDetail.tabs.health')),
+  );
 });

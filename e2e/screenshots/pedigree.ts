@@ -1,7 +1,7 @@
 import { createChicken, createRooster, createUser, likeChicken } from '../support/api';
-import { createAncestor, openField, selectParent, setParents } from '../support/breeding';
-import { getButton, getOption, getText, openTab } from '../support/locators';
-import { defineScreenshots } from '../support/screenshots';
+import { createAncestor, openDetailTab, openField, selectParent, setParents } from '../support/breeding';
+import { getButton, getOption, getText } from '../support/locators';
+import { captureLoadingAndError, defineScreenshots } from '../support/screenshots';
 
 const LONGEST_NAME = 'เจ้าพระยาทองแท้แห่งลุ่มน้ำน่าน';
 
@@ -32,7 +32,8 @@ async function createLineage(language) {
   return { user, otherUser, chicken, sire, youngRooster };
 }
 
-defineScreenshots('pedigree', async ({ t, language, openApp, captureScreen }) => {
+defineScreenshots('pedigree', async (context) => {
+  const { t, language, openApp, captureScreen } = context;
   const { user, otherUser, chicken, sire, youngRooster } = await createLineage(language);
   const page = await openApp(user);
   for (const [name, { id }] of Object.entries({
@@ -41,12 +42,8 @@ defineScreenshots('pedigree', async ({ t, language, openApp, captureScreen }) =>
     pedigree: chicken,
   })) {
     await page.goto(`/chicken/${id}`);
-    await openTab(page, t('chickenDetail.tabs.pedigree'));
+    await openDetailTab(page, t('chickenDetail.tabs.pedigree'));
     await getText(page, t('pedigree.offspring')).waitFor();
-    await page.getByRole('tablist').evaluate((element) => {
-      element.style.scrollMarginTop = '96px';
-      element.scrollIntoView();
-    });
     await captureScreen(page, name);
   }
 
@@ -73,9 +70,20 @@ defineScreenshots('pedigree', async ({ t, language, openApp, captureScreen }) =>
   await captureScreen(otherPage, 'parent-requests-empty');
   await getOption(otherPage, t('parentRequests.confirmed.tab')).click();
   await captureScreen(otherPage, 'parent-requests-confirmed');
+  await captureLoadingAndError(context, otherPage, '/parent-requests', 'parent-requests');
+
+  await page.goto(`/chicken/${chicken.id}`);
+  await captureLoadingAndError(context, page, `/chickens/${chicken.id}/pedigree`, 'pedigree', () =>
+    openDetailTab(page, t('chickenDetail.tabs.pedigree')),
+  );
+
+  const emptyPage = await openApp(await createUser({ language }), '/ancestors');
+  await getText(emptyPage, t('pedigree.ancestorsEmptyTitle')).waitFor();
+  await captureScreen(emptyPage, 'ancestors-empty');
 });
 
-defineScreenshots('pairing check', async ({ t, language, openApp, captureScreen }) => {
+defineScreenshots('pairing check', async (context) => {
+  const { t, language, openApp, captureScreen } = context;
   const { user, chicken, sire, youngRooster } = await createLineage(language);
   const page = await openApp(user, `/pairing-check?chickenId=${chicken.id}`);
   await getText(page, LONGEST_NAME).waitFor();
@@ -95,4 +103,5 @@ defineScreenshots('pairing check', async ({ t, language, openApp, captureScreen 
   const emptyPage = await openApp(await createUser({ language }), `/pairing-check?chickenId=${sire.id}`);
   await getText(emptyPage, t('pairing.noPartners.hen')).waitFor();
   await captureScreen(emptyPage, 'pairing-empty');
+  await captureLoadingAndError(context, emptyPage, `/chickens/${sire.id}`, 'pairing');
 });

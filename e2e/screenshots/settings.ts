@@ -1,11 +1,12 @@
 import { API_URL } from '../support/addresses';
 import { createChicken, createUser, uploadPhoto } from '../support/api';
-import { getButton, getOption, getText } from '../support/locators';
-import { captureLoadingAndError, defineScreenshots } from '../support/screenshots';
+import { getButton, getField, getOption, getText } from '../support/locators';
+import { captureLoadingAndError, captureOffline, defineScreenshots } from '../support/screenshots';
 
 const LONGEST_NAME = 'ฟาร์มไก่เหลืองหางขาวลุ่มน้ำปิง';
 
-defineScreenshots('settings', async ({ t, language, openApp, captureScreen }) => {
+defineScreenshots('settings', async (context) => {
+  const { t, language, openApp, captureScreen } = context;
   const user = await createUser({ language });
   const avatar = await uploadPhoto(user, 'kai-jae-rooster-2', 'avatar');
   await user.callApi('PUT', '/me/profile', {
@@ -17,6 +18,7 @@ defineScreenshots('settings', async ({ t, language, openApp, captureScreen }) =>
   const page = await openApp(user, '/profile');
   await getText(page, t('settings.account')).waitFor();
   await captureScreen(page, 'settings');
+  await captureOffline(context, page, 'settings');
 
   for (const [labelKey, name] of [
     ['settings.editProfile', 'edit-profile'],
@@ -36,6 +38,20 @@ defineScreenshots('settings', async ({ t, language, openApp, captureScreen }) =>
 
   await page.getByRole('button', { name: t('settings.language') }).click();
   await captureScreen(page, 'settings-language');
+  await getButton(page, t('common.close')).click();
+
+  await getButton(page, t('settings.editProfile')).click();
+  await getField(page, t('profile.bio')).fill('เลี้ยงไก่แจ้และไก่เบตงมา 13 ปี');
+  await getButton(page, t('common.close')).click();
+  await captureScreen(page, 'edit-profile-unsaved-changes');
+  await getButton(page, t('common.keepEditing')).click();
+  await page.route(`${API_URL}/me/profile`, () => {});
+  await getButton(page, t('common.save')).click();
+  await captureScreen(page, 'edit-profile-submitting');
+
+  await page.goto('/delete-account');
+  await getButton(page, t('settings.deletion.title')).click();
+  await captureScreen(page, 'delete-account-confirmation');
 });
 
 defineScreenshots('blocked users', async (context) => {

@@ -1,14 +1,15 @@
 import { createMatchedUsers } from '../support/api';
 import { confirmPickerValue, getButton, getField, getOption, getText } from '../support/locators';
 import { setNotificationState } from '../support/notifications';
-import { defineScreenshots } from '../support/screenshots';
+import { captureLoadingAndError, captureOffline, defineScreenshots } from '../support/screenshots';
 import { getBangkokNow, getTomorrowAt, proposeViewing } from '../support/viewings';
 
 const PLACE_NAME = 'สองแควฟาร์ม อ.วังทอง';
 const LONG_PLACE_NAME =
   'ศูนย์เรียนรู้ไก่พื้นเมืองเหลืองหางขาว หลังวัดราชคีรีหิรัญยาราม บ้านสมอแคลง ตำบลวังทอง อำเภอวังทอง จังหวัดพิษณุโลก';
 
-defineScreenshots('viewing proposal', async ({ t, language, openApp, captureScreen }) => {
+defineScreenshots('viewing proposal', async (context) => {
+  const { t, language, openApp, captureScreen } = context;
   const { match, userA } = await createMatchedUsers(
     { language },
     { displayName: 'สองแควฟาร์ม', province: 'TH-65' },
@@ -16,12 +17,15 @@ defineScreenshots('viewing proposal', async ({ t, language, openApp, captureScre
   const page = await openApp(userA, `/chat/${match.id}/viewing`);
   await getField(page, t('viewings.form.place')).waitFor();
   await captureScreen(page, 'viewing-proposal');
+  await captureOffline(context, page, 'viewing-proposal');
 
   await getOption(page, t('viewings.form.otherDate')).click();
   await confirmPickerValue(page, getBangkokNow().add(40, 'day').format('YYYY-MM-DD'));
   await getField(page, t('viewings.form.pin')).fill(`18°47'17.9"N 98°59'07.1"E`);
   await getButton(page, t('viewings.form.send')).click();
   await captureScreen(page, 'viewing-proposal-errors');
+
+  await captureLoadingAndError(context, page, `/matches/${match.id}`, 'viewing-proposal');
 });
 
 defineScreenshots('viewing card', async ({ t, language, openApp, captureScreen }) => {
@@ -49,6 +53,9 @@ defineScreenshots('viewing card', async ({ t, language, openApp, captureScreen }
 
   await getButton(page, t('viewings.accept')).click();
   await captureState('accepted', 'accepted');
+  await getButton(page, t('viewings.cancel')).click();
+  await captureScreen(page, 'viewing-cancel');
+  await getButton(page, t('viewings.keep')).click();
 
   await userB.callApi('POST', `/viewings/${secondViewing.id}/cancel`);
   await proposeViewing(userB, match, { placeName: PLACE_NAME });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getButton } from './locators';
+import { getButton, openTab } from './locators';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -32,4 +32,13 @@ export async function selectParent(page, label, name) {
   await openField(page, label);
   await page.getByRole('dialog').getByRole('button', { name }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+/** Selects a tab of Chicken Detail and scrolls the tab list to just below the header. */
+export async function openDetailTab(page, name) {
+  await openTab(page, name);
+  await page.getByRole('tablist').evaluate((element) => {
+    element.style.scrollMarginTop = '96px';
+    new ResizeObserver(() => element.scrollIntoView()).observe(element.parentElement);
+  });
 }

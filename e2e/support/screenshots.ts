@@ -48,8 +48,17 @@ export function defineScreenshots(title, script) {
   }
 }
 
-/** Reloads the page without its offline cache, and captures it while `apiPath` loads and after it fails. */
-export async function captureLoadingAndError({ t, captureScreen }, page, apiPath, name) {
+export async function captureOffline({ captureScreen }, page, name) {
+  await page.context().setOffline(true);
+  await captureScreen(page, `${name}-offline`);
+  await page.context().setOffline(false);
+}
+
+/**
+ * Reloads the page without its offline cache, and captures it while `apiPath` loads and after it fails.
+ * `startRequest` runs after the reload, for a request that needs an interaction.
+ */
+export async function captureLoadingAndError({ t, captureScreen }, page, apiPath, name, startRequest?) {
   let failRequests;
   const failure = new Promise((resolve) => (failRequests = resolve));
   await page.route(
@@ -58,6 +67,7 @@ export async function captureLoadingAndError({ t, captureScreen }, page, apiPath
   );
   await page.addInitScript(() => localStorage.removeItem('query-cache'));
   await page.reload();
+  await startRequest?.();
 
   await page.getByRole('progressbar').first().waitFor();
   await captureScreen(page, `${name}-loading`);
