@@ -50,7 +50,7 @@ export const DARK_COLORS: ThemeColors = {
   hen: '#FDA4AF',
   henTint: '#421B24',
   onPhoto: LIGHT_COLORS.onPhoto,
-  photoPanel: LIGHT_COLORS.photoPanel,
+  photoPanel: '#241E1C',
   brand: LIGHT_COLORS.brand,
 };
 
@@ -67,6 +67,30 @@ export const TILE_COLORS = {
   teal: '#0891B2',
   gray: '#6B7280',
   red: '#DC2626',
+};
+
+/** The stripes of the swatch beside each suggested plumage color. */
+export const PLUMAGE_SWATCHES = {
+  white: ['#FFFFFF'],
+  black: ['#1C1B1F'],
+  red: ['#B5371B'],
+  yellow: ['#F2C230'],
+  mahogany: ['#5C2416'],
+  greenBlack: ['#143D33'],
+  grey: ['#9A9A9A'],
+  brown: ['#8A5A32'],
+  gold: ['#DB9E2A'],
+  copper: ['#BC6A33'],
+  silver: ['#D3D6DB'],
+  blue: ['#74869C'],
+  buff: ['#E6C088'],
+  barred: ['#1C1B1F', '#FFFFFF', '#1C1B1F', '#FFFFFF', '#1C1B1F'],
+  speckled: ['#8A5A32', '#FFFFFF', '#8A5A32', '#1C1B1F', '#8A5A32'],
+  mottled: ['#1C1B1F', '#FFFFFF', '#1C1B1F'],
+  laced: ['#1C1B1F', '#DB9E2A', '#DB9E2A', '#DB9E2A', '#1C1B1F'],
+  pied: ['#FFFFFF', '#1C1B1F'],
+  wildType: ['#DB9E2A', '#B5371B', '#143D33'],
+  multicolored: ['#B5371B', '#F2C230', '#FFFFFF', '#143D33'],
 };
 
 export const FONTS = {

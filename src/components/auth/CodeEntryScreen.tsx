@@ -56,7 +56,7 @@ export function CodeEntryScreen({ identifier, requestCode, verifyCode }: CodeEnt
 
   return (
     <FormScreen header={<ScreenHeader />} footer={submitButton}>
-      <View>
+      <View className="pb-2">
         <Text variant="title" role="heading">
           {t('auth.codeTitle')}
         </Text>

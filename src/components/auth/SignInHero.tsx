@@ -36,7 +36,7 @@ export function SignInHero(): ReactNode {
         {t('auth.tagline')}
       </Text>
       <View className="absolute inset-x-0 -bottom-px h-7 rounded-t-sheet bg-surface" />
-      <View className="mb-3 min-h-32 grow flex-row items-end px-2">
+      <View className="mb-3 mt-2 min-h-28 grow flex-row items-end px-2">
         <Image
           source={hen}
           contentFit="contain"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/core/PagedList';
 import { SearchField } from '@/components/core/SearchField';
 import { IsInSheetContext } from '@/components/core/sheet-context';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { Text } from '@/components/core/Text';
 import type { PagedQuery } from '@/hooks/query/usePagedQuery';
 import type { Page } from '@/types/api';
@@ -45,7 +45,7 @@ export function NodeList<Item extends { id: string }>({
         {...list}
         getKey={(item) => item.id}
         renderScrollComponent={isInSheet ? SheetScrollView : undefined}
-        skeleton={<SkeletonRows className="h-14" />}
+        skeleton={<SkeletonList thumbnailClassName="h-14 w-14 rounded-field" />}
         empty={search.query || list.query.isPlaceholderData ? noResults : empty}
       />
     </>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/core/Button';
 import { PagedListFooter } from '@/components/core/PagedListFooter';
 import { QueryFallback } from '@/components/core/QueryFallback';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { type PagedQuery, usePagedItems } from '@/hooks/query/usePagedQuery';
 import type { Page } from '@/types/api';
 
@@ -23,7 +23,12 @@ export function PagedSection<Item extends { id: string }>({
   const { t } = useTranslation();
   const items = usePagedItems(query);
   if (!query.data)
-    return <QueryFallback query={query} skeleton={<SkeletonRows className="h-16" rowCount={2} />} />;
+    return (
+      <QueryFallback
+        query={query}
+        skeleton={<SkeletonList thumbnailClassName="h-12 w-12 rounded-xl" rowCount={2} />}
+      />
+    );
   if (items.length === 0) return empty;
   return (
     <View className="gap-2.5">

@@ -4,7 +4,7 @@ import { QueryFallback } from '@/components/core/QueryFallback';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
 import { ScrollContainer } from '@/components/core/ScrollContainer';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 
 interface QueryScreenProps {
   title: string;
@@ -16,7 +16,10 @@ export function QueryScreen({ title, query }: QueryScreenProps): ReactNode {
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <ScrollContainer className="pt-2">
-        <QueryFallback query={query} skeleton={<SkeletonRows className="h-20" />} />
+        <QueryFallback
+          query={query}
+          skeleton={<SkeletonList thumbnailClassName="h-14 w-14 rounded-field" />}
+        />
       </ScrollContainer>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -63,8 +64,13 @@ export function RecordFormScreen<Values extends FieldValues, Output, Result>(
     onDelete,
     onDeleted = navigateBack,
   }: RecordDeletion): Promise<void> {
-    const confirmation = { title: label, message, confirmLabel: t('common.delete'), isDestructive: true };
-    if (!(await requestConfirmation(confirmation))) return;
+    const isConfirmed = await requestConfirmation({
+      title: t('common.confirmTitle', { action: label }),
+      message,
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     setIsDeleting(true);
     await closeAfterRequest(onDelete(), t('breeding.deleted'), onDeleted);
     setIsDeleting(false);
@@ -77,7 +83,7 @@ export function RecordFormScreen<Values extends FieldValues, Output, Result>(
   return (
     <FormScreen
       header={<ScreenHeader title={title} backButton="close" />}
-      offlineMessage={t('breeding.offlineForm')}
+      offlineMessage={t('common.offlineForm')}
       footer={
         <Button
           label={t('common.save')}
@@ -91,8 +97,8 @@ export function RecordFormScreen<Values extends FieldValues, Output, Result>(
       {deletion && (
         <Button
           label={deletion.label}
+          icon={Trash}
           variant="dangerText"
-          size="small"
           isLoading={isDeleting}
           isDisabled={isSubmitting}
           onPress={() => confirmDeletion(deletion)}

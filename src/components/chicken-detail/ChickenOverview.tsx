@@ -34,11 +34,11 @@ export function ChickenOverview({ chicken }: { chicken: Chicken }): ReactNode {
   return (
     <View>
       <View className="flex-row items-center gap-2.5">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 pb-0.5">
+        <View className="flex-1 flex-row items-center gap-2 pb-0.5">
           <Text variant={hasLongName(chicken) ? 'heading' : 'title'} role="heading" className="shrink">
             {chicken.name}
           </Text>
-          <SexBadge sex={chicken.sex} />
+          <SexBadge sex={chicken.sex} isIconOnly={hasLongName(chicken)} />
         </View>
         <LikeCount chicken={chicken} />
       </View>

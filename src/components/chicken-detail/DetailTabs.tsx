@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +17,7 @@ export function DetailTabs({ chicken }: { chicken: Chicken }): ReactNode {
   const TabPanel = TAB_PANELS[selectedName];
   return (
     <>
-      <View role="tablist" className="flex-row rounded-full bg-field">
+      <View role="tablist" className="-mt-2 flex-row border-b border-border">
         {TAB_NAMES.map((name) => {
           const isSelected = name === selectedName;
           return (
@@ -26,19 +25,15 @@ export function DetailTabs({ chicken }: { chicken: Chicken }): ReactNode {
               key={name}
               role="tab"
               aria-selected={isSelected}
-              className="min-h-11 shrink grow p-1"
+              className="min-h-11 flex-1 items-center justify-center"
               onPress={() => setSelectedName(name)}
             >
-              <View
-                className={clsx(
-                  'grow items-center justify-center rounded-full px-2',
-                  isSelected ? 'bg-primary' : 'bg-transparent',
-                )}
-              >
-                <Text variant="smallHeading" color={isSelected ? 'onPrimary' : 'muted'} numberOfLines={1}>
-                  {t(`chickenDetail.tabs.${name}`)}
-                </Text>
-              </View>
+              <Text variant="bodyStrong" color={isSelected ? 'primary' : 'muted'} className="text-center">
+                {t(`chickenDetail.tabs.${name}`)}
+              </Text>
+              {isSelected && (
+                <View className="absolute inset-x-3 -bottom-px h-[3px] rounded-full bg-primary" />
+              )}
             </Touchable>
           );
         })}

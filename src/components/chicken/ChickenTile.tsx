@@ -25,30 +25,37 @@ export function ChickenTile({ chicken, ...props }: ChickenTileProps): ReactNode 
   const { t } = useTranslation();
   const { photoPanel } = useThemeColors();
   const { getBreedName, getProvinceName } = useCatalog();
-  const details = `${getBreedName(chicken)} · ${getProvinceName(chicken.province)}`;
+  const breedName = getBreedName(chicken);
+  const provinceName = getProvinceName(chicken.province);
   return (
     <Touchable
-      aria-label={`${chicken.name}, ${t(`catalog.sexes.${chicken.sex}`)}, ${details}`}
+      aria-label={`${chicken.name}, ${t(`catalog.sexes.${chicken.sex}`)}, ${breedName} · ${provinceName}`}
       className="aspect-[3/4] justify-end overflow-hidden rounded-card"
       onPress={() => router.push(`/chicken/${chicken.id}`)}
       {...props}
     >
       <ChickenThumbnail cover={chicken.media[0]} className="absolute inset-0" />
-      <View className="absolute right-2 top-2">
-        {chicken.flockStatus === 'in_flock' ? (
-          <SexBadge sex={chicken.sex} />
-        ) : (
-          <Badge tone="onPhoto" label={t(`catalog.flockStatuses.${chicken.flockStatus}`)} />
-        )}
-      </View>
+      {chicken.flockStatus !== 'in_flock' && (
+        <Badge
+          tone="onPhoto"
+          label={t(`catalog.flockStatuses.${chicken.flockStatus}`)}
+          className="absolute right-2 top-2"
+        />
+      )}
       <LinearGradient colors={[`${photoPanel}00`, `${photoPanel}B0`, `${photoPanel}F0`]}>
         <View className="px-3 pb-2.5 pt-8">
-          <Text variant="subheading" color="onPhoto" numberOfLines={1}>
-            {chicken.name}
-          </Text>
-          <Text variant="caption" color="onPhoto" numberOfLines={1}>
-            {details}
-          </Text>
+          <View className="flex-row items-center gap-1.5">
+            <Text variant="subheading" color="onPhoto" numberOfLines={1} className="shrink">
+              {chicken.name}
+            </Text>
+            <SexBadge sex={chicken.sex} isIconOnly />
+          </View>
+          <View className="flex-row flex-wrap gap-x-1">
+            <Text variant="caption" color="onPhoto" numberOfLines={1}>{`${breedName} ·`}</Text>
+            <Text variant="caption" color="onPhoto" numberOfLines={1}>
+              {provinceName}
+            </Text>
+          </View>
         </View>
       </LinearGradient>
     </Touchable>

@@ -28,7 +28,13 @@ export function ClutchFields<Output>({ control, clutch }: ClutchFieldsProps<Outp
         hint={t('clutches.expectedOn', { date: formatDate(addDays(setDate, LIMITS.incubationDays)) })}
         maximumDate={getToday()}
       />
-      <FormTextField control={control} name="eggCount" label={t('clutches.eggsSet')} inputMode="numeric" />
+      <FormTextField
+        control={control}
+        name="eggCount"
+        label={t('clutches.eggsSet')}
+        placeholder={t('clutches.eggCountPlaceholder')}
+        inputMode="numeric"
+      />
       <FormTextField
         control={control}
         name="note"

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/core/Card';
 import { EmptyState } from '@/components/core/EmptyState';
 import { PagedList } from '@/components/core/PagedList';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { useClutches } from '@/hooks/clutches/useClutches';
 import { formatClutchSummary } from './clutch-format';
 import { ClutchProgress } from './ClutchProgress';
@@ -24,7 +24,7 @@ export function ClutchList(): ReactNode {
           <ClutchProgress clutch={clutch} />
         </Card>
       )}
-      skeleton={<SkeletonRows className="h-32" rowCount={3} />}
+      skeleton={<SkeletonList thumbnailClassName="h-11 w-20 rounded-full" />}
       empty={
         <EmptyState
           mascot="hen"

@@ -41,6 +41,7 @@ function ClutchResultsForm({ clutch }: { clutch: Clutch }): ReactNode {
         control={form.control}
         name="fertileCount"
         label={t('clutches.fertile')}
+        placeholder={t('clutches.eggCountPlaceholder')}
         hint={t('clutches.fertileHint')}
         isOptional
         inputMode="numeric"
@@ -49,6 +50,7 @@ function ClutchResultsForm({ clutch }: { clutch: Clutch }): ReactNode {
         control={form.control}
         name="hatchedCount"
         label={t('clutches.hatched')}
+        placeholder={t('chicks.count')}
         hint={t('clutches.hatchedHint')}
         isOptional
         inputMode="numeric"

@@ -28,14 +28,14 @@ export function ClutchesScreen(): ReactNode {
   );
   return (
     <Screen header={header}>
-      <View className="px-5 pb-2 pt-1">
+      <View className="px-5 pb-2">
         <SegmentedControl
           options={TABS.map((value) => ({ value, label: t(`clutches.tabs.${value}`) }))}
           value={tab}
           onChange={setTab}
         />
       </View>
-      {tab === 'clutches' ? <ClutchList /> : <PairingList />}
+      {tab === 'clutches' ? <ClutchList /> : <PairingList onShowClutches={() => setTab('clutches')} />}
     </Screen>
   );
 }

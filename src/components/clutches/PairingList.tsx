@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/core/Card';
 import { EmptyState } from '@/components/core/EmptyState';
 import { PagedList } from '@/components/core/PagedList';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { usePairings } from '@/hooks/clutches/useClutches';
 import { formatDate } from '@/utils/dates';
 import { HatchRateBar } from './HatchRateBar';
 import { PairHeader } from './PairHeader';
 
-export function PairingList(): ReactNode {
+export function PairingList({ onShowClutches }: { onShowClutches: () => void }): ReactNode {
   const { t } = useTranslation();
   const pairings = usePairings();
   return (
@@ -28,12 +28,13 @@ export function PairingList(): ReactNode {
           <HatchRateBar {...pairing} />
         </Card>
       )}
-      skeleton={<SkeletonRows className="h-32" rowCount={3} />}
+      skeleton={<SkeletonList thumbnailClassName="h-11 w-20 rounded-full" />}
       empty={
         <EmptyState
           mascot="bantam"
           title={t('clutches.noPairingsTitle')}
           message={t('clutches.noPairingsMessage')}
+          action={{ label: t('clutches.showAll'), onPress: onShowClutches }}
         />
       }
     />

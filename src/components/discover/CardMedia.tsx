@@ -34,6 +34,12 @@ export function CardMedia({ media, index, isTop }: CardMediaProps): ReactNode {
       {currentItem?.kind === 'video' && isTop && isFocused && (
         <OnDemandVideo key={currentItem.id} url={currentItem.url} isPreview />
       )}
+      {/* Keeps the page indicator visible on a bright photo. */}
+      {media.length > 1 && (
+        <View className="pointer-events-none absolute inset-x-0 top-0 h-12">
+          <LinearGradient colors={[`${photoPanel}70`, `${photoPanel}00`]} style={{ flex: 1 }} />
+        </View>
+      )}
       <View className="pointer-events-none absolute inset-x-0 -bottom-px h-20">
         <LinearGradient colors={[`${photoPanel}00`, `${photoPanel}60`, photoPanel]} style={{ flex: 1 }} />
       </View>

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getTraits } from '@/components/chicken/chicken-traits';
+import { OpenForBreedingBadge } from '@/components/chicken/OpenForBreedingBadge';
 import { SexBadge } from '@/components/chicken/SexBadge';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
@@ -38,13 +39,16 @@ export function CardPanel({ chicken, onPress }: { chicken: Chicken; onPress: () 
             {chicken.name}
           </Text>
           <View className="grow items-start">
-            <SexBadge sex={chicken.sex} />
+            <SexBadge sex={chicken.sex} isIconOnly={hasLongName(chicken)} />
           </View>
           <Icon icon={Info} color="onPhoto" size={24} />
         </View>
-        <Text variant={isCompact ? 'small' : 'body'} color="onPhoto" numberOfLines={1}>
-          {getBreedName(chicken)}
-        </Text>
+        <View className="flex-row items-center gap-2.5">
+          <Text variant={isCompact ? 'small' : 'body'} color="onPhoto" numberOfLines={1} className="shrink">
+            {getBreedName(chicken)}
+          </Text>
+          {chicken.isOpenForBreeding && <OpenForBreedingBadge />}
+        </View>
         <View className="mt-1.5 flex-row gap-1.5">
           {getTraits(chicken).map(({ name, icon, text }) => (
             <View

@@ -2,7 +2,6 @@ import { clsx } from 'clsx';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { OpenForBreedingBadge } from '@/components/chicken/OpenForBreedingBadge';
 import { Badge } from '@/components/core/Badge';
 import { useCatalog } from '@/hooks/useCatalog';
 import type { Chicken } from '@/types/api';
@@ -16,15 +15,12 @@ export function CardTopBar({ chicken, mediaIndex }: { chicken: Chicken; mediaInd
           {chicken.media.map(({ id }, index) => (
             <View
               key={id}
-              className={clsx('h-1 flex-1 rounded-full', index === mediaIndex ? 'bg-white' : 'bg-black/25')}
+              className={clsx('h-1 flex-1 rounded-full', index === mediaIndex ? 'bg-white' : 'bg-white/45')}
             />
           ))}
         </View>
       )}
-      <View className="items-end gap-1.5">
-        <Badge tone="onPhoto" icon={MapPin} label={getProvinceName(chicken.province)} />
-        {chicken.isOpenForBreeding && <OpenForBreedingBadge />}
-      </View>
+      <Badge tone="onPhoto" icon={MapPin} label={getProvinceName(chicken.province)} className="self-end" />
     </View>
   );
 }

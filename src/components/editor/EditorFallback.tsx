@@ -4,14 +4,14 @@ import { QueryFallback } from '@/components/core/QueryFallback';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
 import { ScrollContainer } from '@/components/core/ScrollContainer';
-import { Skeleton, SkeletonRows } from '@/components/core/Skeleton';
+import { Skeleton, SkeletonForm } from '@/components/core/Skeleton';
 
 /** Shown until `query` has loaded the editor's initial values. */
 export function EditorFallback({ title, query }: { title: string; query: UseQueryResult }): ReactNode {
   const skeleton = (
     <>
       <Skeleton className="mb-6 mt-2 h-32 rounded-card" />
-      <SkeletonRows className="h-16" rowCount={5} />
+      <SkeletonForm />
     </>
   );
   return (

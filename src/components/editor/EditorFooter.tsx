@@ -34,7 +34,7 @@ export function EditorFooter({
       isLoading: runningSaveMode === mode,
       isDisabled: runningSaveMode ? runningSaveMode !== mode : !canSave,
       onPress: () => onSave(mode),
-      className: 'shrink grow',
+      className: mode === 'close' ? 'grow' : 'shrink',
     };
   }
 

@@ -54,7 +54,7 @@ export function MediaTile({ item, label, isCover, onPress }: MediaTileProps): Re
       )}
       {error && (
         <>
-          <View className="absolute inset-0 bg-danger opacity-60" />
+          <View className="absolute inset-0 bg-brand opacity-60" />
           <View className="absolute inset-0 bg-black/45" />
           <Icon icon={RotateCw} color="onPhoto" />
           <Text

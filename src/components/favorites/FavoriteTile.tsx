@@ -17,7 +17,7 @@ export function FavoriteTile({ favorite: { chickenId, chicken } }: { favorite: F
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('favorites.remove'),
+      title: t('common.confirmTitle', { action: t('favorites.remove') }),
       message: t('favorites.removeMessage', { name: chicken?.name }),
       confirmLabel: t('common.remove'),
       isDestructive: true,

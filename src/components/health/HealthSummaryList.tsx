@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { EmptySection } from '@/components/breeding/EmptySection';
 import { IconNote } from '@/components/breeding/IconNote';
 import { QueryFallback } from '@/components/core/QueryFallback';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { Text } from '@/components/core/Text';
 import { useHealthSummary } from '@/hooks/health/useHealthRecords';
 import { formatDate } from '@/utils/dates';
@@ -17,7 +17,12 @@ export function HealthSummaryList({ chickenId }: { chickenId: string }): ReactNo
   const { t } = useTranslation();
   const summary = useHealthSummary(chickenId);
   if (!summary.data) {
-    return <QueryFallback query={summary} skeleton={<SkeletonRows className="h-16" rowCount={2} />} />;
+    return (
+      <QueryFallback
+        query={summary}
+        skeleton={<SkeletonList thumbnailClassName="h-10 w-10 rounded-xl" rowCount={2} />}
+      />
+    );
   }
   if (summary.data.items.length === 0) {
     return <EmptySection icon={Syringe} title={t('health.emptyTitle')} message={t('health.emptyMessage')} />;

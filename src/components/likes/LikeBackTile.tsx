@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChickenThumbnail } from '@/components/chicken/ChickenThumbnail';
+import { SexBadge } from '@/components/chicken/SexBadge';
 import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
@@ -29,11 +30,7 @@ export function LikeBackTile({ chicken, onLike }: LikeBackTileProps): ReactNode 
           <Text variant="smallHeading" numberOfLines={1} className="shrink">
             {chicken.name}
           </Text>
-          {chicken.sex !== 'unknown' && (
-            <Text variant="captionStrong" color={chicken.sex} maxFontSizeMultiplier={1}>
-              {sexName}
-            </Text>
-          )}
+          <SexBadge sex={chicken.sex} isIconOnly />
         </View>
       </Touchable>
       {onLike && (

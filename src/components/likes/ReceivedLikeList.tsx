@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/core/EmptyState';
 import { PagedList } from '@/components/core/PagedList';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { Text } from '@/components/core/Text';
 import { useReceivedLikes } from '@/hooks/likes/useLikes';
 import { usePagedItems } from '@/hooks/query/usePagedQuery';
@@ -27,7 +27,7 @@ export function ReceivedLikeList(): ReactNode {
           </Text>
         )
       }
-      skeleton={<SkeletonRows className="h-72" rowCount={2} />}
+      skeleton={<SkeletonList thumbnailClassName="h-40 w-32 rounded-field" rowCount={3} />}
       empty={
         <EmptyState
           mascot="hen"

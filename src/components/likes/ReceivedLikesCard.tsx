@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Heart from 'lucide-react-native/icons/heart';
@@ -15,8 +14,8 @@ import { useRefetchOnFocus } from '@/hooks/query/useRefetchOnFocus';
 
 const MAX_PHOTO_COUNT = 2;
 
-/** Opens the Likes screen. It also shows without received likes, as the entry to the sent ones. */
-export function ReceivedLikesCard({ className }: { className?: string }): ReactNode {
+/** Renders only while there are received likes. */
+export function ReceivedLikesCard(): ReactNode {
   const { t } = useTranslation();
   const receivedLikes = useReceivedLikes();
   useRefetchOnFocus(receivedLikes);
@@ -24,10 +23,11 @@ export function ReceivedLikesCard({ className }: { className?: string }): ReactN
   const chickens = usePagedItems(receivedLikes)
     .flatMap((like) => like.chickens.slice(0, 1))
     .slice(0, MAX_PHOTO_COUNT);
+  if (count === 0) return null;
 
   return (
     <Touchable
-      className={clsx('flex-row items-center gap-3 rounded-card bg-tint p-3', className)}
+      className="flex-row items-center gap-3 rounded-card bg-tint p-3"
       onPress={() => router.push('/likes')}
     >
       <View className="flex-row">
@@ -41,9 +41,9 @@ export function ReceivedLikesCard({ className }: { className?: string }): ReactN
         </View>
       </View>
       <View className="flex-1">
-        <Text variant="subheading">{count > 0 ? t('likes.receivedCount', { count }) : t('likes.title')}</Text>
+        <Text variant="subheading">{t('likes.receivedCount', { count })}</Text>
         <Text variant="small" color="muted">
-          {t(count > 0 ? 'likes.cardHint' : 'likes.emptyCardHint')}
+          {t('likes.cardHint')}
         </Text>
       </View>
       <Icon icon={ChevronRight} color="primary" size={20} />

@@ -19,6 +19,15 @@ import type { ChickenSummary, Match } from '@/types/api';
 const SPRING = { duration: 600, dampingRatio: 0.65 };
 const HEART_DELAY_MS = 350;
 const TILT_DEG = 8;
+/** Positioned relative to the large heart, whose scale animation moves them outward. */
+const SMALL_HEARTS = [
+  { left: -42, top: 22, size: 22, rotate: '-18deg', opacity: 0.9 },
+  { left: -78, top: 42, size: 14, rotate: '-30deg', opacity: 0.6 },
+  { left: -108, top: 24, size: 10, rotate: '-12deg', opacity: 0.45 },
+  { left: 82, top: 36, size: 20, rotate: '16deg', opacity: 0.9 },
+  { left: 122, top: 46, size: 14, rotate: '28deg', opacity: 0.6 },
+  { left: 158, top: 38, size: 10, rotate: '12deg', opacity: 0.45 },
+];
 
 interface FramedPhotoProps {
   chicken: ChickenSummary | null;
@@ -75,6 +84,11 @@ export function MatchPhotos({ match }: { match: Match }): ReactNode {
         <FramedPhoto chicken={match.otherChicken} side={1} progress={progress} />
       </View>
       <Animated.View style={[{ marginTop: -14 }, heartStyle]}>
+        {SMALL_HEARTS.map(({ size, rotate, ...style }) => (
+          <View key={style.left} className="absolute" style={{ ...style, transform: [{ rotate }] }}>
+            <Icon icon={Heart} color="onPhoto" size={size} isFilled />
+          </View>
+        ))}
         <View
           className="h-16 w-16 items-center justify-center rounded-full bg-on-photo"
           style={SHADOWS.floating}

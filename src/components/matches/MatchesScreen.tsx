@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/core/Button';
 import { EmptyState } from '@/components/core/EmptyState';
 import { Icon } from '@/components/core/Icon';
 import { PagedList } from '@/components/core/PagedList';
 import { QueryFallback } from '@/components/core/QueryFallback';
 import { Screen } from '@/components/core/Screen';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { TabHeader } from '@/components/core/TabHeader';
 import { Text } from '@/components/core/Text';
 import { ReceivedLikesCard } from '@/components/likes/ReceivedLikesCard';
@@ -20,7 +22,7 @@ import type { MatchPage } from '@/types/api';
 import { ConversationRow } from './ConversationRow';
 import { NewMatches } from './NewMatches';
 
-const SKELETON = <SkeletonRows className="h-[88px]" />;
+const SKELETON = <SkeletonList thumbnailClassName="h-14 w-14 rounded-full" />;
 
 function NoConversations({ newMatches }: { newMatches: PagedQuery<MatchPage> }): ReactNode {
   const { t } = useTranslation();
@@ -60,7 +62,7 @@ export function MatchesScreen(): ReactNode {
   useRefetchOnFocus(conversations);
 
   const header = (
-    <View className="gap-3 pb-2">
+    <View className="gap-3 pb-2 pt-1">
       <NotificationsBanner />
       <ReceivedLikesCard />
       <NewMatches query={newMatches} />
@@ -73,7 +75,19 @@ export function MatchesScreen(): ReactNode {
   );
 
   return (
-    <Screen header={<TabHeader title={t('common.tabs.matches')} />}>
+    <Screen
+      header={
+        <TabHeader title={t('common.tabs.matches')}>
+          <Button
+            label={t('likes.title')}
+            icon={Heart}
+            variant="secondary"
+            size="small"
+            onPress={() => router.navigate('/likes')}
+          />
+        </TabHeader>
+      }
+    >
       <PagedList
         query={conversations}
         getKey={(match) => match.id}

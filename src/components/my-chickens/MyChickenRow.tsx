@@ -15,7 +15,7 @@ import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { useCatalog } from '@/hooks/useCatalog';
 import type { Chicken } from '@/types/api';
-import { formatAge, formatWeight } from '@/utils/chicken-format';
+import { formatAge, formatWeight, hasLongName } from '@/utils/chicken-format';
 
 export function MyChickenRow({ chicken }: { chicken: Chicken }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function MyChickenRow({ chicken }: { chicken: Chicken }): ReactNode {
           <Text variant="subheading" numberOfLines={1} className="shrink">
             {chicken.name}
           </Text>
-          <SexBadge sex={chicken.sex} />
+          <SexBadge sex={chicken.sex} isIconOnly={hasLongName(chicken)} />
         </View>
         <Text variant="small" numberOfLines={1}>
           {getBreedName(chicken)}

@@ -8,7 +8,7 @@ import { Button } from '@/components/core/Button';
 import { EmptyState } from '@/components/core/EmptyState';
 import { PagedList } from '@/components/core/PagedList';
 import { Screen } from '@/components/core/Screen';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { TabHeader } from '@/components/core/TabHeader';
 import { Text } from '@/components/core/Text';
 import { useOfflineMyChickens } from '@/hooks/chickens/useOfflineMyChickens';
@@ -79,7 +79,7 @@ export function MyChickensScreen(): ReactNode {
             </View>
           )
         }
-        skeleton={<SkeletonRows className="h-32" />}
+        skeleton={<SkeletonList thumbnailClassName="h-[106px] w-[86px] rounded-field" />}
         empty={emptyState}
       />
     </Screen>

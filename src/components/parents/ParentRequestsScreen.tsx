@@ -6,10 +6,11 @@ import { PagedList } from '@/components/core/PagedList';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { useParentRequests } from '@/hooks/pedigree/useParentRequests';
 import { useRefetchOnFocus } from '@/hooks/query/useRefetchOnFocus';
 import type { ParentRequestStatus } from '@/types/api';
+import { navigateBack } from '@/utils/navigation';
 import { ParentRequestCard } from './ParentRequestCard';
 
 const STATUSES: ParentRequestStatus[] = ['pending', 'confirmed'];
@@ -35,12 +36,13 @@ export function ParentRequestsScreen(): ReactNode {
         getKey={(request) => request.id}
         // The key stops a recycled cell from showing another request's mutation state.
         renderItem={(request) => <ParentRequestCard key={request.id} request={request} />}
-        skeleton={<SkeletonRows className="h-64" rowCount={2} />}
+        skeleton={<SkeletonList thumbnailClassName="h-14 w-14 rounded-field" rowCount={3} />}
         empty={
           <EmptyState
             mascot="rooster"
             title={t(`parentRequests.${status}.emptyTitle`)}
             message={t(`parentRequests.${status}.emptyMessage`)}
+            action={{ label: t('common.goBack'), variant: 'secondary', onPress: navigateBack }}
           />
         }
       />

@@ -9,7 +9,7 @@ import { EmptySection } from '@/components/breeding/EmptySection';
 import { PagedSection } from '@/components/breeding/PagedSection';
 import { Button } from '@/components/core/Button';
 import { QueryFallback } from '@/components/core/QueryFallback';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { Text } from '@/components/core/Text';
 import { useUserId } from '@/hooks/account/useAccount';
 import { useOffspring, usePedigree } from '@/hooks/pedigree/usePedigree';
@@ -26,7 +26,12 @@ export function PedigreeTab({ chicken }: { chicken: Chicken }): ReactNode {
   const pedigree = usePedigree(chicken.id);
   const offspring = useOffspring(chicken.id);
   if (!pedigree.data) {
-    return <QueryFallback query={pedigree} skeleton={<SkeletonRows className="h-36" rowCount={2} />} />;
+    return (
+      <QueryFallback
+        query={pedigree}
+        skeleton={<SkeletonList thumbnailClassName="h-24 w-24 rounded-xl" rowCount={2} />}
+      />
+    );
   }
 
   const hasParents = countGenerations(pedigree.data) > 0;

@@ -27,6 +27,7 @@ export function OnboardingScreen(): ReactNode {
 
   return (
     <FormScreen
+      offlineMessage={t('common.offlineForm')}
       footer={<Button label={t('profile.start')} isLoading={saveProfile.isPending} onPress={submitForm} />}
     >
       <View className="pt-3">

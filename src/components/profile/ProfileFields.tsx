@@ -25,7 +25,7 @@ export function ProfileFields({ control }: { control: Control<ProfileValues> }):
         render={({ field, fieldState }) => (
           <PickerField
             label={t('catalog.province')}
-            placeholder={t('profile.selectProvince')}
+            placeholder={t('profile.provincePlaceholder')}
             options={provinceOptions}
             value={field.value}
             onChange={field.onChange}

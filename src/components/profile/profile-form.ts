@@ -20,7 +20,7 @@ export function useProfileForm(profile?: Profile): UseFormReturn<ProfileValues> 
   const lengthMessage = t('profile.displayNameLength', { min, max });
   const schema = z.object({
     displayName: z.string().trim().min(min, lengthMessage).max(max, lengthMessage),
-    province: z.string().min(1, t('profile.selectProvince')),
+    province: z.string().min(1, t('profile.provinceRequired')),
     bio: buildTextSchema(LIMITS.bioMaxLength),
     avatarFileUri: z.string().nullish(),
   });

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -44,7 +46,12 @@ export function BreedGrid({ onSelect }: { onSelect: (breed: string) => void }): 
       }
       skeleton={<ChickenGridSkeleton />}
       empty={
-        <EmptyState mascot="hen" title={t('search.noBreedsTitle')} message={t('search.noBreedsMessage')} />
+        <EmptyState
+          mascot="hen"
+          title={t('search.noBreedsTitle')}
+          message={t('search.noBreedsMessage')}
+          action={{ label: t('editor.addTitle'), icon: Plus, onPress: () => router.push('/chicken/new') }}
+        />
       }
     />
   );

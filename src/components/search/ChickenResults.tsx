@@ -9,11 +9,17 @@ import { ResultsContainer } from './ResultsContainer';
 interface ChickenResultsProps {
   query: string;
   filters: SearchFilters;
+  onClearQuery: () => void;
   /** Omitted while no filter is set. */
   onResetFilters?: () => void;
 }
 
-export function ChickenResults({ query, filters, onResetFilters }: ChickenResultsProps): ReactNode {
+export function ChickenResults({
+  query,
+  filters,
+  onClearQuery,
+  onResetFilters,
+}: ChickenResultsProps): ReactNode {
   const { t } = useTranslation();
   const results = useChickenSearch(query, filters);
   return (
@@ -29,7 +35,11 @@ export function ChickenResults({ query, filters, onResetFilters }: ChickenResult
             mascot="bantam"
             title={t('search.noChickensTitle')}
             message={t(onResetFilters ? 'search.noChickensWithFilters' : 'search.noChickensMessage')}
-            action={onResetFilters && { label: t('discover.filters.reset'), onPress: onResetFilters }}
+            action={
+              onResetFilters
+                ? { label: t('discover.filters.reset'), onPress: onResetFilters }
+                : { label: t('search.clear'), onPress: onClearQuery }
+            }
           />
         }
       />

@@ -14,17 +14,20 @@ interface SearchFilterSheetProps extends SheetControlProps {
 /** Each change applies at once, so the results load while the sheet is still open. */
 export function SearchFilterSheet({ filters, onChange, ...sheet }: SearchFilterSheetProps): ReactNode {
   const { t } = useTranslation();
+  const hasFilters = Object.values(filters).some((value) => value !== undefined);
   return (
     <Sheet
       {...sheet}
       title={t('discover.filters.title')}
       headerAction={
-        <Button
-          label={t('discover.filters.clear')}
-          variant="text"
-          size="small"
-          onPress={() => onChange({})}
-        />
+        hasFilters && (
+          <Button
+            label={t('discover.filters.clear')}
+            variant="text"
+            size="small"
+            onPress={() => onChange({})}
+          />
+        )
       }
     >
       <FilterFields value={filters} onChange={onChange} />

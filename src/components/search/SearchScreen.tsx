@@ -61,7 +61,7 @@ export function SearchScreen(): ReactNode {
           onPress={filterSheet.open}
         />
       </View>
-      {scope === 'users' && <UserResults query={query} />}
+      {scope === 'users' && <UserResults query={query} onClearQuery={() => setText('')} />}
       {scope === 'chickens' && (
         <>
           {filterCount > 0 && <ActiveFilters filters={filters} onChange={setFilters} />}
@@ -69,6 +69,7 @@ export function SearchScreen(): ReactNode {
             <ChickenResults
               query={query}
               filters={filters}
+              onClearQuery={() => setText('')}
               onResetFilters={filterCount > 0 ? () => setFilters({}) : undefined}
             />
           ) : (

@@ -8,13 +8,14 @@ import { EmptyState } from '@/components/core/EmptyState';
 import { PagedList } from '@/components/core/PagedList';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { Text } from '@/components/core/Text';
 import { useBlockedUsers } from '@/hooks/blocks/useBlockedUsers';
 import { useUnblockUser } from '@/hooks/blocks/useUnblockUser';
 import { usePagedItems } from '@/hooks/query/usePagedQuery';
 import { useCatalog } from '@/hooks/useCatalog';
 import type { UserSummary } from '@/types/api';
+import { navigateBack } from '@/utils/navigation';
 
 function BlockedUserRow({ user }: { user: UserSummary }): ReactNode {
   const { t } = useTranslation();
@@ -59,8 +60,15 @@ export function BlockedUsersScreen(): ReactNode {
             </Text>
           )
         }
-        skeleton={<SkeletonRows className="h-[72px]" />}
-        empty={<EmptyState mascot="hen" title={t('blocks.emptyTitle')} message={t('blocks.emptyMessage')} />}
+        skeleton={<SkeletonList thumbnailClassName="h-12 w-12 rounded-full" />}
+        empty={
+          <EmptyState
+            mascot="hen"
+            title={t('blocks.emptyTitle')}
+            message={t('blocks.emptyMessage')}
+            action={{ label: t('common.goBack'), variant: 'secondary', onPress: navigateBack }}
+          />
+        }
       />
     </Screen>
   );

@@ -32,6 +32,7 @@ export function EditProfileScreen(): ReactNode {
   return (
     <FormScreen
       header={<ScreenHeader title={t('settings.editProfile')} backButton="close" />}
+      offlineMessage={t('common.offlineForm')}
       footer={<Button label={t('common.save')} isLoading={saveProfile.isPending} onPress={submitForm} />}
     >
       <AvatarField control={form.control} savedUrl={profile?.avatarUrl} isSaving={saveProfile.isPending} />

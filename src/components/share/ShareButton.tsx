@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/core/IconButton';
 import { QueryFallback } from '@/components/core/QueryFallback';
 import { Sheet } from '@/components/core/Sheet';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonList } from '@/components/core/Skeleton';
 import { useUserId } from '@/hooks/account/useAccount';
 import { useShareLink } from '@/hooks/share/useShareLink';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -27,7 +27,10 @@ export function ShareButton({ chicken }: { chicken: Chicken }): ReactNode {
       <IconButton icon={Share2} label={t('share.share')} variant="surface" onPress={sheet.open} />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('share.title')}>
         {url === undefined ? (
-          <QueryFallback query={shareLink} skeleton={<SkeletonRows className="h-24" rowCount={3} />} />
+          <QueryFallback
+            query={shareLink}
+            skeleton={<SkeletonList thumbnailClassName="h-24 w-20 rounded-field" rowCount={1} />}
+          />
         ) : (
           <>
             <ShareLinkPreview chicken={chicken} isEnabled={url !== null} />

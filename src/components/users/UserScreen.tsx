@@ -55,7 +55,7 @@ export function UserScreen(): ReactNode {
             <EmptyState
               mascot="lacedHen"
               title={t('users.unavailable')}
-              action={{ label: t('users.goBack'), onPress: navigateBack }}
+              action={{ label: t('common.goBack'), onPress: navigateBack }}
             />
           ) : (
             <QueryFallback query={userQuery} skeleton={<UserSkeleton />} />

@@ -5,7 +5,7 @@ import { QueryFallback } from '@/components/core/QueryFallback';
 import { Screen } from '@/components/core/Screen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
 import { ScrollContainer } from '@/components/core/ScrollContainer';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { SkeletonForm } from '@/components/core/Skeleton';
 import { useMatch } from '@/hooks/matches/useMatch';
 import { useViewing } from '@/hooks/viewings/useViewing';
 import { ViewingForm } from './ViewingForm';
@@ -22,10 +22,7 @@ export function ViewingProposalScreen(): ReactNode {
     return (
       <Screen header={header} background="surface">
         <ScrollContainer className="pt-2">
-          <QueryFallback
-            query={match.data ? supersededViewing : match}
-            skeleton={<SkeletonRows className="h-20" rowCount={5} />}
-          />
+          <QueryFallback query={match.data ? supersededViewing : match} skeleton={<SkeletonForm />} />
         </ScrollContainer>
       </Screen>
     );

@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'Show your birds. Meet keepers across Thailand.',
+  tagline: 'Show your chickens.\nMeet keepers across Thailand.',
   title: 'Sign in or create an account',
   otherLanguage: 'ไทย',
   methods: { phone: 'Phone number', email: 'E-mail' },

@@ -9,8 +9,9 @@ export const chat = {
   unmatchTitle: 'Unmatch {{name}}?',
   unmatchMessage:
     'This is permanent. You can’t match again or send more messages, and upcoming viewings are cancelled.',
-  emptyTitle: 'You matched with {{name}}',
+  emptyTitle: 'You matched with\n{{name}}',
   emptyMessage: 'Say hello, or ask about their chickens.',
+  greetings: { praise: 'What a beauty!', photos: 'Any more photos?', bloodline: 'Which bloodline?' },
   today: 'Today',
   yesterday: 'Yesterday',
   typing: 'Typing…',

@@ -29,7 +29,7 @@ export const editor = {
   description: 'Description',
   placeholders: {
     name: 'e.g. Thong Thae',
-    breed: 'Choose',
+    breed: 'Choose a breed',
     color: 'Type, or choose below',
     hatchDate: 'Choose',
     weight: 'e.g. 2.5',
@@ -37,11 +37,11 @@ export const editor = {
   },
   required: {
     name: 'Enter a name',
-    sex: 'Select the sex',
-    breed: 'Select a breed',
+    sex: 'Choose the sex',
+    breed: 'Choose a breed',
     breedOther: 'Enter the breed’s name',
     color: 'Enter a color',
-    hatchDate: 'Select a date',
+    hatchDate: 'Choose a date',
   },
   colors: {
     white: 'White',
@@ -50,7 +50,7 @@ export const editor = {
     yellow: 'Yellow',
     mahogany: 'Dark mahogany',
     greenBlack: 'Green-black',
-    grey: 'Grey',
+    grey: 'Gray',
     brown: 'Brown',
     gold: 'Gold',
     copper: 'Copper',

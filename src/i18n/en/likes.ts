@@ -3,7 +3,6 @@ export const likes = {
   receivedCount_one: '{{count}} like waiting',
   receivedCount_other: '{{count}} likes waiting',
   cardHint: 'Like back to match',
-  emptyCardHint: 'Received, and chickens you liked',
   tabs: { received: 'Received', sent: 'You liked' },
   receivedHint: 'Like one of their chickens and it’s a match',
   likedChicken: 'Liked your {{name}}',

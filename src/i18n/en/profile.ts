@@ -6,7 +6,8 @@ export const profile = {
   displayName: 'Display name',
   displayNamePlaceholder: 'Your name or your farm’s',
   displayNameLength: 'Display name must be {{min}}–{{max}} characters',
-  selectProvince: 'Select a province',
+  provincePlaceholder: 'Where you live',
+  provinceRequired: 'Choose a province',
   bio: 'About you',
   bioPlaceholder: 'The breeds you keep, and for how long',
 };

@@ -3,7 +3,7 @@ export const settings = {
   notifications: 'Notifications',
   account: 'Account',
   help: 'Help',
-  publicPage: 'My public page',
+  publicPage: 'My farm page',
   language: 'Language',
   languageName: 'English',
   export: 'Download my data',

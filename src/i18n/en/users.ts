@@ -10,5 +10,4 @@ export const users = {
   addChicken: 'Add a chicken',
   menu: 'More options',
   unavailable: 'This farm page is no longer available',
-  goBack: 'Go back',
 };

@@ -9,8 +9,7 @@ export const breeding = {
   selectDate: 'เลือกวันที่',
   clearDate: 'ล้างวันที่',
   searchPlaceholder: 'ชื่อหรือเบอร์ห่วงขา',
-  offlineForm: 'ต้องเชื่อมต่ออินเทอร์เน็ตก่อนจึงจะบันทึกได้',
   deleted: 'ลบแล้ว',
   addChicken: 'เพิ่มไก่',
-  countRange: 'กรุณากรอกจำนวนเต็ม {{min}}–{{max}}',
+  countRange: 'กรุณากรอกจำนวน {{min}}–{{max}}',
 };

@@ -1,7 +1,7 @@
 export const discover = {
   like: 'ถูกใจ',
   pass: 'ข้าม',
-  undo: 'เลิกทำการข้าม',
+  undo: 'ย้อนไปตัวที่เพิ่งข้าม',
   openDetail: 'ดูข้อมูลของ {{name}}',
   emptyTitle: 'ดูไก่แถวนี้ครบแล้ว\nลองปรับตัวกรองให้กว้างขึ้น',
   emptyUnfilteredTitle: 'คุณดูไก่ครบทุกตัวแล้ว',

@@ -10,5 +10,4 @@ export const users = {
   addChicken: 'เพิ่มไก่',
   menu: 'ตัวเลือกเพิ่มเติม',
   unavailable: 'หน้าฟาร์มนี้ไม่เปิดให้ดูแล้ว',
-  goBack: 'กลับไปหน้าก่อน',
 };

@@ -27,7 +27,7 @@ export const viewings = {
   calendarSaved: 'เพิ่มลงปฏิทินแล้ว',
   calendarFailed: 'เปิดแอปปฏิทินไม่ได้',
   calendarDeniedTitle: 'อนุญาตให้ใช้ปฏิทิน',
-  calendarDeniedMessage: 'ไก่งามต้องเข้าถึงปฏิทินเพื่อเพิ่มนัดนี้ให้คุณ',
+  calendarDeniedMessage: 'แอปต้องเข้าถึงปฏิทินเพื่อเพิ่มนัดนี้ให้คุณ',
   openInMaps: 'เปิดในแผนที่',
   mapsFailed: 'เปิดแอปแผนที่ไม่ได้',
   form: {
@@ -48,6 +48,6 @@ export const viewings = {
     note: 'หมายเหตุ',
     notePlaceholder: 'ทางเข้า หรือสิ่งที่ต้องเตรียม',
     send: 'ส่งคำขอนัด',
-    offline: 'ต้องเชื่อมต่ออินเทอร์เน็ตก่อนจึงจะส่งนัดได้',
+    offline: 'คุณออฟไลน์อยู่ จึงยังส่งคำขอนัดไม่ได้',
   },
 };
