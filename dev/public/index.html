@@ -5,6 +5,10 @@
 <title>KaiNgam preview</title>
 <link rel="icon" href="data:," />
 <style>
+  /* NativeWind throws if it first sees this flag in a stylesheet that Metro adds after start-up. */
+  :root {
+    --css-interop-darkMode: media;
+  }
   html,
   body,
   #root {
