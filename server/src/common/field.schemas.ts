@@ -29,7 +29,8 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine(
       (text) => text.isWellFormed() && !text.includes('\0'),
       'Expected text without NUL characters or lone surrogates',
-    );
+    )
+    .refine((text) => minLength === 0 || /[^\s\p{Cf}]/u.test(text), 'Expected a visible character');
 }
 
 /** Text that may be left out. Empty text becomes `null`, which clears the stored value. */

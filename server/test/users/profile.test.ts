@@ -44,6 +44,7 @@ describe('PUT /me/profile', () => {
     ['displayName', '🐓'.repeat(31)],
     ['province', 'TH-99'],
     ['bio', 'ก'.repeat(301)],
+    ['displayName', '\u200b\u200b'],
   ])('rejects an invalid %s', async (field, value) => {
     const { body } = await saveProfile(await signIn(app), { [field]: value }).expect(400);
 
