@@ -28,7 +28,11 @@ export class RetainedIdentifiersService {
     // The update comes first: it locks the rows, so a concurrent suspension is either seen or sees the successor.
     await manager.update(RetainedIdentifier, { identifierHash }, { successorAccountId: accountId });
     if (await manager.existsBy(RetainedIdentifier, { identifierHash, isSuspended: true })) {
-      throw new FieldError('identifier_suspended', 'identifier', 'It belonged to a suspended account');
+      throw new FieldError(
+        'identifier_suspended',
+        'identifier',
+        'The identifier is retained from a suspended account',
+      );
     }
   }
 }

@@ -26,7 +26,7 @@ export function buildPoolConfig(settings: Settings): pg.PoolConfig {
     connectionTimeoutMillis: timeoutMs,
     idleTimeoutMillis: timeoutMs / 2,
     stream: () => createSocket(timeoutMs),
-    // These two make PostgreSQL release the locks of a connection that the instance has given up.
+    // These two make PostgreSQL release the locks of a connection that the instance has abandoned.
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
     // Every query here is short. Starting parallel workers or compiling a plan takes longer than running it.

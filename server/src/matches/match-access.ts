@@ -67,7 +67,7 @@ export async function lockMemberMatch(
   return match;
 }
 
-export function isMatchOpen(manager: EntityManager, matchId: string): Promise<boolean> {
+function isMatchOpen(manager: EntityManager, matchId: string): Promise<boolean> {
   return manager
     .createQueryBuilder(Match, 'match')
     .where({ id: matchId })

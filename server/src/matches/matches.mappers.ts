@@ -28,8 +28,9 @@ export function toMatchDto(row: MatchRow): MatchDto {
     lastMessage: row.lastMessage && toMessageDto(row.lastMessage),
     lastSequence: row.lastSequence,
     unreadCount: row.unreadCount,
-    otherDeliveredSequence: row.otherDeliveredSequence,
-    otherReadSequence: row.otherReadSequence,
+    // A read-only chat shows no receipts, so that a blocked user cannot see when the blocker reads.
+    otherDeliveredSequence: row.isReadOnly ? 0 : row.otherDeliveredSequence,
+    otherReadSequence: row.isReadOnly ? 0 : row.otherReadSequence,
     nextViewing: row.nextViewing && toViewingDto(row.nextViewing),
     createdAt: row.createdAt.toISOString(),
     lastMessageAt: row.lastMessageAt?.toISOString() ?? null,

@@ -5,6 +5,7 @@ import { getPreparedRows } from '../database/prepared-statements.js';
 import { NotFoundError } from '../errors/api-error.js';
 import { buildMessageJson, buildMessageVisibleCondition } from '../messages/messages.queries.js';
 import { User } from '../users/user.entity.js';
+import { buildUserSummaryJson } from '../users/users.queries.js';
 import { buildViewingJson } from '../viewings/viewings.queries.js';
 import { buildMatchOpenCondition } from './match-access.js';
 import { Match } from './match.entity.js';
@@ -30,9 +31,7 @@ export const UNREAD_COUNT = `(CASE
 
 const MATCH_ROW_COLUMNS: Record<keyof MatchRow, string> = {
   id: 'match.id',
-  otherUser: `CASE WHEN other_user.status <> 'deletion_requested' THEN json_build_object(
-    'id', other_user.id, 'displayName', other_user.display_name,
-    'province', other_user.province, 'avatarMediaId', other_user.avatar_media_id) END`,
+  otherUser: `CASE WHEN other_user.status <> 'deletion_requested' THEN ${buildUserSummaryJson('other_user')} END`,
   myChicken: buildChickenSummaryJson(buildViewerCase('chicken_a_id', 'chicken_b_id')),
   // A block hides the chicken, so an unmatch hides it too: otherwise it would reveal the block.
   otherChicken: `CASE WHEN ${IS_OPEN}

@@ -6,7 +6,7 @@ import { User } from '../users/user.entity.js';
 import { Viewing } from '../viewings/viewing.entity.js';
 
 export const MESSAGE_KINDS = ['text', 'image', 'viewing'] as const;
-export type MessageKind = (typeof MESSAGE_KINDS)[number];
+type MessageKind = (typeof MESSAGE_KINDS)[number];
 
 @Entity('messages')
 @Unique(['matchId', 'sequence'])

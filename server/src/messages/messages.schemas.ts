@@ -70,7 +70,6 @@ export type ReceiptRequest = z.infer<typeof receiptRequestSchema>;
 export const receiptEventSchema = receiptRequestSchema
   .extend({ sequence: z.int() })
   .meta({ id: 'ReceiptEvent' });
-export type ReceiptEvent = z.infer<typeof receiptEventSchema>;
 
 export const eventResultSchema = z
   .object({ error: errorResponseSchema.optional() })

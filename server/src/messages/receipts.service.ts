@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import { EntityManager } from 'typeorm';
 import { prepareStatement, runStatement } from '../database/prepared-statements.js';
 import { NotFoundError } from '../errors/api-error.js';
-import { getOtherUserId } from '../matches/match-access.js';
+import { buildMatchOpenCondition, getOtherUserId } from '../matches/match-access.js';
 import { MatchEvents } from '../matches/match-events.service.js';
 import type { Match } from '../matches/match.entity.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
@@ -16,6 +16,7 @@ interface ReceiptRow extends Pick<Match, 'userAId' | 'userBId'> {
   /** `null` if the match has no such message. */
   sequence: number | null;
   isChanged: boolean;
+  isMatchOpen: boolean;
 }
 
 /** Returns the assignments that raise the `kind` sequence of the member `:userId` to that of `message`. */
@@ -38,7 +39,7 @@ function buildReceiptSql(kind: ReceiptKind): string {
       RETURNING id
     )
     SELECT user_a_id AS "userAId", user_b_id AS "userBId", (SELECT sequence FROM message),
-      EXISTS (SELECT 1 FROM changed_match) AS "isChanged"
+      EXISTS (SELECT 1 FROM changed_match) AS "isChanged", ${buildMatchOpenCondition('matches')} AS "isMatchOpen"
     FROM matches WHERE id = :matchId AND :userId IN (user_a_id, user_b_id)`;
 }
 
@@ -63,7 +64,9 @@ export class ReceiptsService {
     if (!row.isChanged) return;
 
     const receipt = { matchId, messageId, sequence: row.sequence };
-    this.realtime.emitToUser(getOtherUserId(row, userId), EVENT_BY_RECEIPT_KIND[kind], receipt);
+    if (row.isMatchOpen) {
+      this.realtime.emitToUser(getOtherUserId(row, userId), EVENT_BY_RECEIPT_KIND[kind], receipt);
+    }
     if (kind === 'read') await this.matchEvents.emitMatchUpdateToMember(matchId, userId);
   }
 }

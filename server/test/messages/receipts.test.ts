@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { appendTexts, createConnectedChat, flushEvents, getMatch } from '../support/chat.js';
-import { createMatchedUsers } from '../support/factories.js';
+import { createMatchedUsers, insertBlock } from '../support/factories.js';
 import { connectSocket, recordEvents, waitForEvent } from '../support/sockets.js';
 import { useTestApp } from '../support/test-app.js';
 
@@ -54,6 +54,19 @@ it('ignores a receipt that an earlier one covers', async () => {
   await flushEvents(socketA);
   expect([readEvents, deliveryEvents]).toMatchObject([[{ sequence: 2 }], []]);
   expect(await getMatch(userA, match)).toMatchObject({ otherDeliveredSequence: 2, otherReadSequence: 2 });
+});
+
+it('hides from a blocked user that the blocker has read', async () => {
+  const { match, userA, userB, socketA, socketB } = await createConnectedChat(app);
+  const [message] = await appendTexts(app, match, userA, 1);
+  await insertBlock(app, userB, userA);
+  const readEvents = recordEvents(socketA, 'message:read');
+
+  await sendReceipt(socketB, 'message:read', message);
+
+  await flushEvents(socketA);
+  expect(readEvents).toEqual([]);
+  expect(await getMatch(userA, match)).toMatchObject({ otherDeliveredSequence: 0, otherReadSequence: 0 });
 });
 
 it('keeps the delivered sequence when an earlier message is read', async () => {
