@@ -31,13 +31,23 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries declare these. The system's event editor and photo picker need no permission.
+    blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
   },
   extra: { hasAndroidMapsKey: Boolean(process.env.ANDROID_GOOGLE_MAPS_API_KEY) },
   plugins: [
     'expo-router',
     ['expo-localization', { supportedLocales: ['th', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
+    // The app never requests this permission, but the App Store requires its text because the library links PhotoKit.
     ['expo-image-picker', { photosPermission: permissionTexts.NSPhotoLibraryUsageDescription }],
     [
       'expo-camera',

@@ -1,13 +1,24 @@
 // Checks what a store build would contain. `npm run check:release` exports the bundles first.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import { describe, it } from 'node:test';
 
 const EXPORT_DIRECTORY = 'dist/export';
 const ANDROID_SIZE_LIMIT_BYTES = 7_000_000;
 
 const readJson = (filePath) => JSON.parse(readFileSync(filePath, 'utf8'));
+
+/** Gradle merges the manifest of each library into the app's. */
+function getLibraryPermissions() {
+  return Object.keys(readJson('package-lock.json').packages)
+    .map((packageDirectory) => `./${packageDirectory}/android/src/main/AndroidManifest.xml`)
+    .filter((manifestPath) => existsSync(manifestPath))
+    .flatMap((manifestPath) => [
+      ...readFileSync(manifestPath, 'utf8').matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g),
+    ])
+    .map(([, permission]) => permission);
+}
 
 describe('the exported bundles', () => {
   const { fileMetadata } = readJson(`${EXPORT_DIRECTORY}/metadata.json`);
@@ -45,17 +56,22 @@ describe('the native configuration', () => {
   const iosPermissionKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
   it('requests only the Android permissions that the app uses', () => {
-    const permissions = android.manifest.manifest['uses-permission']
-      .filter(({ $ }) => $['tools:node'] !== 'remove')
-      .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+    const declarations = android.manifest.manifest['uses-permission'].map(({ $ }) => $);
+    const permissions = new Set(getLibraryPermissions());
+    for (const declaration of declarations) {
+      if (declaration['tools:node'] === 'remove') permissions.delete(declaration['android:name']);
+      else permissions.add(declaration['android:name']);
+    }
 
-    assert.deepEqual(permissions.sort(), [
+    assert.deepEqual([...permissions].map((name) => name.replace('android.permission.', '')).sort(), [
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
       'CAMERA',
       'INTERNET',
-      'READ_EXTERNAL_STORAGE',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'VIBRATE',
-      'WRITE_EXTERNAL_STORAGE',
     ]);
   });
 
