@@ -1,6 +1,7 @@
 import * as FileSystem from 'expo-file-system/legacy';
 import { phoneFiles } from '@/device/phone/phone-files';
 
+jest.mock('expo-file-system', () => ({ File: jest.fn((uri) => ({ exists: uri === 'file:///a.jpg' })) }));
 jest.mock('expo-file-system/legacy', () => ({
   documentDirectory: 'file:///documents/',
   FileSystemUploadType: { BINARY_CONTENT: 0 },
@@ -48,6 +49,13 @@ it('rejects after an abort even if the native task never settles', async () => {
 
   await expect(result).rejects.toThrow('was cancelled');
   expect(task.cancelAsync).toHaveBeenCalled();
+});
+
+it('rejects a missing file without starting a native task', async () => {
+  FileSystem.createUploadTask.mockClear();
+
+  await expect(phoneFiles.uploadFile({ fileUri: 'file:///deleted.jpg' })).rejects.toThrow('does not exist');
+  expect(FileSystem.createUploadTask).not.toHaveBeenCalled();
 });
 
 it('stores a copy in the document directory with the same extension', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
 // Only the legacy API uploads with progress.
 import * as FileSystem from 'expo-file-system/legacy';
 import type { FileAdapter } from '../files';
@@ -7,6 +8,9 @@ const STORED_FILES_DIRECTORY = `${FileSystem.documentDirectory}unsent-media/`;
 
 export const phoneFiles: FileAdapter = {
   async uploadFile({ url, fileUri, headers, onProgress, signal }) {
+    // iOS crashes on a missing file, such as that of a message deleted while its upload URL was requested.
+    if (!new File(fileUri).exists) throw new Error(`${fileUri} does not exist`);
+
     const task = FileSystem.createUploadTask(
       url,
       fileUri,
