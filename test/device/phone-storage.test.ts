@@ -1,3 +1,4 @@
+import { writeAsStringAsync } from 'expo-file-system/legacy';
 import * as SecureStore from 'expo-secure-store';
 import { fileStorage, keychainStorage } from '@/device/phone/phone-storage';
 
@@ -17,7 +18,8 @@ jest.mock('expo-file-system', () => ({
   }),
 }));
 jest.mock('expo-file-system/legacy', () => ({
-  writeAsStringAsync: async (uri, value) => mockValues.set(uri, value),
+  writeAsStringAsync: jest.fn(async (uri, value) => mockValues.set(uri, value)),
+  moveAsync: async ({ from, to }) => mockValues.set(to, mockValues.get(from)).delete(from),
   deleteAsync: async (uri) => mockValues.delete(uri),
 }));
 
@@ -34,6 +36,18 @@ describe.each(Object.entries({ keychainStorage, fileStorage }))('%s', (_name, st
 
     expect(await storage.getItem('key')).toBeNull();
   });
+});
+
+it('keeps the previous file after an interrupted write', async () => {
+  await fileStorage.setItem('key', 'previous');
+  writeAsStringAsync.mockImplementationOnce(async (uri, value) => {
+    mockValues.set(uri, value.slice(0, 2));
+    throw new Error('No space left on device');
+  });
+
+  await expect(fileStorage.setItem('key', 'next')).rejects.toThrow('No space left');
+
+  expect(await fileStorage.getItem('key')).toBe('previous');
 });
 
 it('keeps keychain items accessible while the phone is locked', async () => {

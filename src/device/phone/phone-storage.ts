@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { deleteAsync, writeAsStringAsync } from 'expo-file-system/legacy';
+import { deleteAsync, moveAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import * as SecureStore from 'expo-secure-store';
 import type { KeyValueStorage } from '../storage';
 
@@ -16,7 +16,12 @@ const getFile = (key: string): File => new File(Paths.document, `${key}.json`);
 
 export const fileStorage: KeyValueStorage = {
   getItem: async (key) => (getFile(key).exists ? getFile(key).text() : null),
-  // File.write would block the JavaScript thread.
-  setItem: (key, value) => writeAsStringAsync(getFile(key).uri, value),
+  async setItem(key, value) {
+    // Android writes in place, so a process that ends in mid-write would leave a truncated file.
+    const temporaryUri = getFile(`${key}.partial`).uri;
+    // File.write would block the JavaScript thread.
+    await writeAsStringAsync(temporaryUri, value);
+    await moveAsync({ from: temporaryUri, to: getFile(key).uri });
+  },
   removeItem: (key) => deleteAsync(getFile(key).uri, { idempotent: true }),
 };
