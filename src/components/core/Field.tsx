@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -29,6 +29,11 @@ export function getFieldBoxClasses(error: string | undefined, isFocused = false)
 export function Field(props: FieldProps & { counter?: string; children: ReactNode }): ReactNode {
   const { label, isLabelHidden, isOptional, hint, error, counter, className, children } = props;
   const { t } = useTranslation();
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   return (
     <View className={clsx('gap-1', className)}>
       {!isLabelHidden && (
@@ -41,7 +46,6 @@ export function Field(props: FieldProps & { counter?: string; children: ReactNod
             variant="small"
             color={error ? 'danger' : 'muted'}
             role={error ? 'alert' : undefined}
-            aria-live="polite"
             className="flex-1"
           >
             {error || hint}

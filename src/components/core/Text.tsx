@@ -29,6 +29,8 @@ export function Text({ variant = 'body', color = 'text', className, style, ...pr
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // React Native maps `aria-live` only on a View.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       className={clsx(VARIANT_CLASSES[variant], className)}
       style={[{ color: colors[color] }, style]}
       {...props}
