@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Dimensions, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Text } from './Text';
 
@@ -9,15 +9,20 @@ interface DialogProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
-  /** Runs after the closing animation. iOS cannot present another modal before that. */
+  /** Runs after the closing animation. */
   onHidden?: () => void;
+  /** Covers the parent without a native modal, of which iOS presents only one at a time. */
+  isInline?: boolean;
   children: ReactNode;
 }
 
-export function Dialog({ isOpen, title, onClose, onHidden, children }: DialogProps): ReactNode {
+export function Dialog({ isOpen, title, onClose, onHidden, isInline, children }: DialogProps): ReactNode {
   return (
     <Modal
       isVisible={isOpen}
+      coverScreen={!isInline}
+      // The default is the window's height, which on Android excludes the system bars.
+      deviceHeight={Dimensions.get('screen').height}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
@@ -29,11 +34,10 @@ export function Dialog({ isOpen, title, onClose, onHidden, children }: DialogPro
       backdropOpacity={0.55}
       useNativeDriver
       useNativeDriverForBackdrop
-      statusBarTranslucent
       style={{ margin: 0, padding: 20 }}
     >
-      <View className="max-h-[90%] w-full max-w-sm self-center overflow-hidden rounded-sheet bg-surface">
-        <ScrollView bounces={false} contentContainerClassName="gap-3 p-6">
+      <View role={isInline ? 'dialog' : undefined} onAccessibilityEscape={onClose} className="max-h-[90%] w-full max-w-sm self-center overflow-hidden rounded-sheet bg-surface">
+        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-6">
           <Text variant="heading" role="heading" className="text-center">
             {title}
           </Text>

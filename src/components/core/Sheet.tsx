@@ -1,19 +1,16 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getDevice } from '@/device/device';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { IconButton } from './IconButton';
+import { useRegisterOverlay } from './overlay-context';
 import { IsInSheetContext } from './sheet-context';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
 import { Text } from './Text';
+import { useSheetModal } from './useSheetModal';
 
 const FULL_HEIGHT_SNAP_POINTS = ['94%'];
 
@@ -30,10 +27,6 @@ interface SheetProps extends SheetControlProps {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
-}
-
 /** The children render in a portal above the navigator, so they cannot read the screen's contexts. */
 export function Sheet({
   isOpen,
@@ -44,23 +37,10 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useThemeColors();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresented = useRef(false);
-  const handleBackButton = useEffectEvent(onClose);
-
-  useEffect(() => {
-    if (!isOpen) {
-      // Dismissing a sheet that is already closed makes the library ignore the next present().
-      if (isPresented.current) modalRef.current?.dismiss();
-      return;
-    }
-    isPresented.current = true;
-    Keyboard.dismiss();
-    modalRef.current?.present();
-    return getDevice().interceptBackButton(() => handleBackButton());
-  }, [isOpen]);
+  const modalProps = useSheetModal(isOpen, onClose);
+  useCloseOnBlur(onClose, isOpen);
+  useRegisterOverlay(isOpen);
 
   const header = (
     <View className="flex-row items-center pb-2 pl-5 pr-2.5">
@@ -74,22 +54,20 @@ export function Sheet({
 
   return (
     <BottomSheetModal
-      ref={modalRef}
-      onDismiss={() => {
-        isPresented.current = false;
-        onClose();
-      }}
+      {...modalProps}
       // Otherwise iOS reads the whole sheet as one element.
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       stackBehavior="push"
       topInset={insets.top}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 28 }}
-      handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <IsInSheetContext value>
         {isFullHeight ? (

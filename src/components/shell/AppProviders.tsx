@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
@@ -9,6 +8,7 @@ import { queryClient } from '@/hooks/query/query-client';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { ConfirmationHost } from './ConfirmationHost';
+import { OverlayProvider } from './OverlayProvider';
 import { ToastHost } from './ToastHost';
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
@@ -22,8 +22,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
             <StatusBar style="auto" />
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-            <ConfirmationHost />
+            <OverlayProvider overlay={<ConfirmationHost />}>{children}</OverlayProvider>
             <ToastHost />
           </ThemeProvider>
         </QueryClientProvider>

@@ -1,7 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '@/components/core/Button';
 import { Dialog } from '@/components/core/Dialog';
+import { useRegisterOverlay } from '@/components/core/overlay-context';
 import { Text } from '@/components/core/Text';
 import { answerConfirmation, useConfirmationStore } from '@/stores/confirmation-store';
 
@@ -10,6 +12,12 @@ export function ConfirmationHost(): ReactNode {
   const { t } = useTranslation();
   const pending = useConfirmationStore((state) => state.pending);
   const [isConfirmed, setIsConfirmed] = useState<boolean>();
+  useRegisterOverlay(pending !== null && isConfirmed === undefined);
+
+  useEffect(() => {
+    if (pending) Keyboard.dismiss();
+  }, [pending]);
+
   if (!pending) return null;
 
   function submitAnswer(): void {
@@ -19,6 +27,7 @@ export function ConfirmationHost(): ReactNode {
 
   return (
     <Dialog
+      isInline
       isOpen={isConfirmed === undefined}
       title={pending.title}
       onClose={() => setIsConfirmed(false)}

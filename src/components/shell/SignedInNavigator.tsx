@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUserId } from '@/hooks/account/useAccount';
 import { SessionServicesContext } from '@/hooks/session/session-services';
 import { useStartSessionServices } from '@/hooks/session/useStartSessionServices';
+import { OverlayProvider } from './OverlayProvider';
 import { SessionEffects } from './SessionEffects';
 
 function SessionStack({ userId }: { userId: string }): ReactNode {
@@ -11,10 +11,9 @@ function SessionStack({ userId }: { userId: string }): ReactNode {
   return (
     <SessionServicesContext value={services}>
       {/* A sheet renders at its nearest provider, and the sheets of these screens need the services. */}
-      <BottomSheetModalProvider>
+      <OverlayProvider overlay={<SessionEffects />}>
         <Stack screenOptions={{ headerShown: false }} />
-      </BottomSheetModalProvider>
-      <SessionEffects />
+      </OverlayProvider>
     </SessionServicesContext>
   );
 }
