@@ -5,7 +5,6 @@ import { captureVideoFrame } from './video-frame';
 
 export const browserMedia: MediaAdapter = {
   async requestPermission(permission) {
-    if (permission === 'library') return true;
     const constraints = permission === 'camera' ? { video: true } : { audio: true };
     const stream = await navigator.mediaDevices.getUserMedia(constraints).catch(() => null);
     stream?.getTracks().forEach((track) => track.stop());

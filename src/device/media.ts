@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { MediaKind } from '@/types/api';
 
-export type MediaPermission = 'camera' | 'microphone' | 'library';
+export type MediaPermission = 'camera' | 'microphone';
 
 export interface Size {
   width: number;
@@ -45,7 +45,7 @@ export interface CameraPreviewProps {
 export interface MediaAdapter {
   /** Shows the system prompt if the system still allows it. Resolves with whether access is granted. */
   requestPermission(permission: MediaPermission): Promise<boolean>;
-  /** Resolves with no files when the user cancels. */
+  /** Opens the system's picker, which needs no permission. Resolves with no files when the user cancels. */
   pickFromLibrary(kinds: MediaKind[], selectionLimit: number): Promise<SourceFile[]>;
   /** Resolves with the URI of a temporary JPEG. */
   extractPosterFrame(videoUri: string): Promise<string>;

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { createVideoPlayer } from 'expo-video';
 import { createRef } from 'react';
 import { phoneMedia } from '@/device/phone/phone-media';
@@ -12,7 +12,6 @@ jest.mock('expo-camera', () => ({
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
-  requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 
@@ -21,8 +20,6 @@ describe('requestPermission', () => {
     ['camera', { granted: true }, Camera.requestCameraPermissionsAsync],
     ['camera', { granted: false, canAskAgain: false }, Camera.requestCameraPermissionsAsync],
     ['microphone', { granted: false, canAskAgain: true }, Camera.requestMicrophonePermissionsAsync],
-    ['library', { granted: true, accessPrivileges: 'limited' }, requestMediaLibraryPermissionsAsync],
-    ['library', { granted: false, accessPrivileges: 'none' }, requestMediaLibraryPermissionsAsync],
   ])('maps the %s response %j', async (permission, response, requestPermission) => {
     requestPermission.mockResolvedValueOnce(response);
 

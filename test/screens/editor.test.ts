@@ -191,19 +191,26 @@ it('updates the chicken that an earlier attempt created with other values', asyn
   ]);
 });
 
-it.each([
-  ['Take a photo', 'Allow camera access'],
-  ['Choose from library', 'Allow photo access'],
-])('explains denied access after "%s" and links to the settings', async (sourceLabel, expectedTitle) => {
+it('explains denied camera access and links to the settings', async () => {
   device.media.requestPermission.mockResolvedValue(false);
   renderEditScreen();
   await pressButton('Add photos or videos');
-  await pressButton(sourceLabel);
-  await screen.findByText(expectedTitle);
+  await pressButton('Take a photo');
+  await screen.findByText('Allow camera access');
 
   await pressButton('Open settings');
 
   await waitFor(() => expect(device.openSystemSettings).toHaveBeenCalled());
+});
+
+it('opens the library without requesting a permission', async () => {
+  renderEditScreen();
+  await pressButton('Add photos or videos');
+
+  await pressButton('Choose from library');
+
+  await waitFor(() => expect(device.media.pickFromLibrary).toHaveBeenCalled());
+  expect(device.media.requestPermission).not.toHaveBeenCalled();
 });
 
 it('adds a recorded video', async () => {

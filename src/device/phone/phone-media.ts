@@ -1,6 +1,5 @@
 import { Camera } from 'expo-camera';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import { LIMITS } from '@/constants/limits';
 import type { MediaAdapter } from '../media';
@@ -13,7 +12,6 @@ const POSTER_MAX_SIZE = { maxWidth: LIMITS.photoMaxSidePx, maxHeight: LIMITS.pho
 const PERMISSION_REQUESTS = {
   camera: Camera.requestCameraPermissionsAsync,
   microphone: Camera.requestMicrophonePermissionsAsync,
-  library: requestMediaLibraryPermissionsAsync,
 };
 
 /** On iOS `replaceAsync` resolves before the player holds the video, and thumbnails are then empty. */

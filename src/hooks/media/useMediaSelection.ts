@@ -8,7 +8,7 @@ import { type CheckedFiles, checkFiles } from '@/utils/media/check-files';
 import type { Crop } from '@/utils/media/crop';
 import { type PreparedFile, prepareFile } from '@/utils/media/prepare-file';
 import { showToast } from '@/utils/toast';
-import { requestMediaAccess } from './media-access';
+import { requestCameraAccess } from './camera-access';
 
 const MEDIA_KINDS: MediaKind[] = ['photo', 'video'];
 
@@ -75,7 +75,6 @@ export function useMediaSelection(options: MediaSelectionOptions): MediaSelectio
   }
 
   async function openLibrary(): Promise<void> {
-    if (!(await requestMediaAccess('library'))) return;
     await trackTask(getDevice().media.pickFromLibrary(availableKinds, maxPhotoCount + maxVideoCount)).then(
       selectFiles,
       () => showToast('error', getErrorCodeMessage('media_unsupported')),
@@ -83,7 +82,7 @@ export function useMediaSelection(options: MediaSelectionOptions): MediaSelectio
   }
 
   async function openCamera(mode: MediaKind): Promise<void> {
-    if (!(await requestMediaAccess('camera'))) return;
+    if (!(await requestCameraAccess())) return;
     const hasAudio = mode === 'video' && (await getDevice().media.requestPermission('microphone'));
     setStep({ name: 'camera', mode, isMuted: !hasAudio });
   }

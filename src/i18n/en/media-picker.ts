@@ -8,13 +8,8 @@ export const mediaPicker = {
   cameraHints: { photo: 'Daylight gives the truest colors', video: 'Up to {{seconds}} seconds' },
   cameraFailed: 'The camera didn’t work. Try again, or choose from your library.',
   microphoneDenied: 'Allow the microphone to record sound.',
-  deniedTitles: { camera: 'Allow camera access', library: 'Allow photo access' },
-  deniedMessages: {
-    camera:
-      'KaiNgam needs the camera to take your photos and videos. You can allow it in your phone’s settings.',
-    library:
-      'KaiNgam needs access to add the photos and videos you choose. You can allow it in your phone’s settings.',
-  },
+  cameraDeniedTitle: 'Allow camera access',
+  cameraDeniedMessage: 'KaiNgam needs the camera to take your photos and videos. You can allow it in your phone’s settings.',
   tooMany: {
     photo: 'Photos over the limit were left out.',
     video: 'Videos over the limit were left out.',
