@@ -1,5 +1,5 @@
-import { router, useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChickenThumbnail } from '@/components/chicken/ChickenThumbnail';
@@ -15,10 +15,6 @@ const CHICKEN_FIELDS = ['otherChicken', 'myChicken'] as const;
 export function MatchDetailsSheet({ match, ...sheet }: SheetControlProps & { match: Match }): ReactNode {
   const { t } = useTranslation();
   const missingChickenLabel = t(match.isReadOnly ? 'favorites.unavailable' : 'matches.removedChicken');
-
-  // The sheet renders above the navigator, so it would cover the screen that it opens.
-  const { onClose } = sheet;
-  useFocusEffect(useCallback(() => onClose, [onClose]));
 
   return (
     <Sheet {...sheet} title={t('chat.details')}>

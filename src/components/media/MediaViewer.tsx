@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { MediaPager } from './MediaPager';
 import { MediaViewerToolbar, TOOLBAR_HEIGHT } from './MediaViewerToolbar';
 import { OnDemandVideo } from './OnDemandVideo';
@@ -32,6 +33,7 @@ export function MediaViewer({ items, initialIndex = 0, onClose }: MediaViewerPro
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
+  useCloseOnBlur(onClose);
 
   function selectIndex(nextIndex: number): void {
     setIsZoomed(false);

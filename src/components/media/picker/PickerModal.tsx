@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 
 interface PickerModalProps {
   title: string;
@@ -18,6 +19,7 @@ interface PickerModalProps {
 export function PickerModal({ title, onClose, children }: PickerModalProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useCloseOnBlur(onClose);
   return (
     <Modal
       animationType="fade"
