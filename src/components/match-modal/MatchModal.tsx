@@ -9,6 +9,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandBackground } from '@/components/core/BrandBackground';
 import { Button } from '@/components/core/Button';
+import { useRegisterOverlay } from '@/components/core/overlay-context';
 import { ScrollContainer } from '@/components/core/ScrollContainer';
 import { Text } from '@/components/core/Text';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
@@ -22,6 +23,7 @@ export function MatchModal({ match, onHidden }: { match: Match; onHidden: () => 
   const [isOpen, setIsOpen] = useState(true);
   const title = t('discover.match.title');
   const closeModal = (): void => setIsOpen(false);
+  useRegisterOverlay(isOpen);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -47,7 +49,8 @@ export function MatchModal({ match, onHidden }: { match: Match; onHidden: () => 
       onModalHide={onHidden}
       style={{ margin: 0 }}
     >
-      <View role="dialog" aria-modal aria-label={title} className="flex-1" style={{ paddingTop: insets.top }}>
+      {/* On Android, gestures pass through a view without a background and would swipe the next card. */}
+<View role="dialog" aria-modal aria-label={title} className="flex-1 bg-brand" style={{ paddingTop: insets.top }}>
         <BrandBackground />
         <StatusBar style="light" />
         <ScrollContainer className="gap-3">
