@@ -24,7 +24,7 @@ export function DiscoverHeader({ filters, canUndo, onUndo }: DiscoverHeaderProps
   const count = countFilters(filters);
   return (
     <View className="h-14 flex-row items-center px-4">
-      <View className="flex-1">
+      <View className="w-24 shrink">
         <IconButton
           icon={Undo2}
           label={t('discover.undo')}
@@ -33,13 +33,13 @@ export function DiscoverHeader({ filters, canUndo, onUndo }: DiscoverHeaderProps
           onPress={onUndo}
         />
       </View>
-      <View className="flex-row items-center gap-1.5 px-2">
+      <View className="grow flex-row items-center justify-center gap-1.5 px-2">
         <Logo size={28} />
         <Text variant="heading" color="primary" role="heading" maxFontSizeMultiplier={1}>
           {t('common.appName')}
         </Text>
       </View>
-      <View className="min-w-24 flex-1 flex-row justify-end gap-2">
+      <View className="flex-row gap-2">
         <IconButton
           icon={Search}
           label={t('common.search')}
