@@ -8,7 +8,8 @@ function subscribeToAppearance(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-const getThemeColors = (): ThemeColors => (Appearance.getColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS);
+const getThemeColors = (): ThemeColors =>
+  Appearance.getColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 
 /** For props that take a color value. Elsewhere use the classes, such as `bg-surface`. */
 export function useThemeColors(): ThemeColors {

@@ -7,7 +7,9 @@ function openSheet() {
   setDevice(createFakeDevice('https://api.example.com'));
   const onClose = jest.fn();
   const modal = { present: jest.fn(), dismiss: jest.fn() };
-  const { result, rerender: setIsOpen } = renderHook((isOpen) => useSheetModal(isOpen, onClose), { initialProps: false });
+  const { result, rerender: setIsOpen } = renderHook((isOpen) => useSheetModal(isOpen, onClose), {
+    initialProps: false,
+  });
   result.current.ref.current = modal;
   setIsOpen(true);
   return { modal, modalProps: result.current, onClose, setIsOpen };

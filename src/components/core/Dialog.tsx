@@ -36,7 +36,11 @@ export function Dialog({ isOpen, title, onClose, onHidden, isInline, children }:
       useNativeDriverForBackdrop
       style={{ margin: 0, padding: 20 }}
     >
-      <View role={isInline ? 'dialog' : undefined} onAccessibilityEscape={onClose} className="max-h-[90%] w-full max-w-sm self-center overflow-hidden rounded-sheet bg-surface">
+      <View
+        role={isInline ? 'dialog' : undefined}
+        onAccessibilityEscape={onClose}
+        className="max-h-[90%] w-full max-w-sm self-center overflow-hidden rounded-sheet bg-surface"
+      >
         <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-6">
           <Text variant="heading" role="heading" className="text-center">
             {title}

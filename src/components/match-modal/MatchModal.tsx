@@ -50,7 +50,13 @@ export function MatchModal({ match, onHidden }: { match: Match; onHidden: () => 
       style={{ margin: 0 }}
     >
       {/* On Android, gestures pass through a view without a background and would swipe the next card. */}
-<View role="dialog" aria-modal aria-label={title} className="flex-1 bg-brand" style={{ paddingTop: insets.top }}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        className="flex-1 bg-brand"
+        style={{ paddingTop: insets.top }}
+      >
         <BrandBackground />
         <StatusBar style="light" />
         <ScrollContainer className="gap-3">

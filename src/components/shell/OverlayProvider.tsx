@@ -4,7 +4,13 @@ import { View } from 'react-native';
 import { SetOverlayCountContext } from '@/components/core/overlay-context';
 
 /** Renders the sheets of `children` above them, and `overlay` above the sheets. */
-export function OverlayProvider({ overlay, children }: { overlay: ReactNode; children: ReactNode }): ReactNode {
+export function OverlayProvider({
+  overlay,
+  children,
+}: {
+  overlay: ReactNode;
+  children: ReactNode;
+}): ReactNode {
   const [overlayCount, setOverlayCount] = useState(0);
   const isCovered = overlayCount > 0;
 

@@ -35,7 +35,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
       className="absolute inset-x-3 flex-row items-end px-1"
       style={{ bottom, height: TAB_BAR_HEIGHT }}
     >
-      <View className="absolute inset-x-0 bottom-0 h-16 rounded-3xl border border-surface bg-surface dark:border-border" style={SHADOWS.floating} />
+      <View
+        className="absolute inset-x-0 bottom-0 h-16 rounded-3xl border border-surface bg-surface dark:border-border"
+        style={SHADOWS.floating}
+      />
       {TABS.map(({ routeName, labelKey, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? 'primary' : 'muted';

@@ -9,7 +9,8 @@ export const mediaPicker = {
   cameraFailed: 'The camera didn’t work. Try again, or choose from your library.',
   microphoneDenied: 'Allow the microphone to record sound.',
   cameraDeniedTitle: 'Allow camera access',
-  cameraDeniedMessage: 'KaiNgam needs the camera to take your photos and videos. You can allow it in your phone’s settings.',
+  cameraDeniedMessage:
+    'KaiNgam needs the camera to take your photos and videos. You can allow it in your phone’s settings.',
   tooMany: {
     photo: 'Photos over the limit were left out.',
     video: 'Videos over the limit were left out.',
