@@ -1,5 +1,4 @@
 import { type INestApplication, Logger } from '@nestjs/common';
-import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { setTimeout } from 'node:timers/promises';
 import type { Server, ServerOptions } from 'socket.io';
@@ -7,13 +6,14 @@ import { MAX_PAYLOAD_BYTES } from '../common/limits.js';
 import type { Settings } from '../config/settings.js';
 import { RelayMonitor } from './relay-monitor.js';
 import { RelayPool } from './relay-pool.js';
+import { SingleStreamIoAdapter } from './single-stream-io.adapter.js';
 
 /** With the adapter's default of 8000, a payload at PostgreSQL's NOTIFY limit is lost. */
 const NOTIFY_PAYLOAD_THRESHOLD_BYTES = 7000;
 const POOL_END_TIMEOUT_MS = 1000;
 
 /** Socket.IO over WebSocket, with events relayed between instances through PostgreSQL. */
-export class PostgresIoAdapter extends IoAdapter {
+export class PostgresIoAdapter extends SingleStreamIoAdapter {
   private readonly errorLogger = new Logger(PostgresIoAdapter.name);
   private readonly pool: RelayPool;
   private monitor?: RelayMonitor;
