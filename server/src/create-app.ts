@@ -1,6 +1,7 @@
 import type { DynamicModule, Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { noop } from 'es-toolkit';
 import type { Request } from 'express';
 import helmet from 'helmet';
 import { AppModule } from './app.module.js';
@@ -29,6 +30,8 @@ export async function createApp(
     },
   );
   app.set('trust proxy', options.settings.TRUST_PROXY_HOPS);
+  // Express would hash every JSON body. With `false`, files would lose their ETag too, which needs no hash.
+  app.set('etag', noop);
   app.use(createRequestLogger(options.logger));
   // Link previews embed the public photos from other origins.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
