@@ -8,7 +8,7 @@ import { DEFAULT_DATABASE_URL } from './dev-settings.js';
 const getDatabaseName = (databaseUrl: string): string =>
   decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 
-function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
-import { startInstance } from '../../bench/faults/instance-process.js';
+import { startInstance } from '../../bench/support/instance-process.js';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { getDevSettings } from '../../dev/dev-settings.js';
 import { postSwipe } from '../support/chat.js';
