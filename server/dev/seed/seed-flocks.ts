@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { round } from 'es-toolkit';
+import { round, uniq } from 'es-toolkit';
 import { type Plumage, PLUMAGES } from './plumages.js';
 import type { SeedClient } from './seed-client.js';
 import { AGE_MONTHS_BY_NAME, SEED_USERS, type SeedUser, type SeedUserKey } from './seed-users.js';
@@ -56,7 +56,8 @@ export async function seedChickens(clients: SeedClients): Promise<ChickenIds> {
     Object.entries(user.chickens).map(([name, plumage], roundIndex) => ({ key, name, plumage, roundIndex })),
   );
   const chickenIds: ChickenIds = new Map();
-  for (const roundIndex of new Set(chickens.map((chicken) => chicken.roundIndex))) {
+  // The first round is the fullest. Created last, it is at the top of Discover.
+  for (const roundIndex of uniq(chickens.map((chicken) => chicken.roundIndex)).reverse()) {
     const creations = chickens
       .filter((chicken) => chicken.roundIndex === roundIndex)
       .map(async (chicken) => {
