@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { type ColorName, SHADOWS } from '@/constants/theme';
+import { SuccessToast } from './SuccessToast';
 
 interface ToastCardProps {
   toast: ToastConfigParams<unknown>;
@@ -45,7 +45,7 @@ function ToastCard({ toast, icon, color }: ToastCardProps): ReactNode {
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: (toast) => <ToastCard toast={toast} icon={CircleCheck} color="success" />,
+  success: (toast) => <SuccessToast toast={toast} />,
   error: (toast) => <ToastCard toast={toast} icon={CircleAlert} color="danger" />,
   banner: (toast) => <ToastCard toast={toast} icon={MessageCircleHeart} color="primary" />,
 };
