@@ -20,7 +20,8 @@ export function Avatar({ user, size = 44 }: AvatarProps): ReactNode {
     <View aria-hidden className="items-center justify-center rounded-full bg-tint" style={dimensions}>
       {user ? (
         <Text
-          variant="heading"
+          // Alone, a loopless Thai letter of the heading font reads as a Latin one.
+          variant="bodyStrong"
           color="primary"
           maxFontSizeMultiplier={1}
           style={{ fontSize: size * 0.42, lineHeight: size * 0.7 }}
