@@ -82,3 +82,11 @@ it('downloads the chats one at a time on start, and reports each as delivered', 
   await waitFor(() => expect(server.getEvents('message:delivered')).toEqual(expectedReceipts));
   expect(concurrentCounts).toEqual([1, 1, 1]);
 });
+
+it('leads a user without a chicken from the empty list to the editor', async () => {
+  const app = renderApp('/matches');
+
+  await pressButton('Add a chicken');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/chicken/new'));
+});

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/core/Button';
-import { EmptyState } from '@/components/core/EmptyState';
 import { Icon } from '@/components/core/Icon';
 import { PagedList } from '@/components/core/PagedList';
 import { QueryFallback } from '@/components/core/QueryFallback';
@@ -21,6 +20,7 @@ import { useRefetchOnFocus } from '@/hooks/query/useRefetchOnFocus';
 import type { MatchPage } from '@/types/api';
 import { ConversationRow } from './ConversationRow';
 import { NewMatches } from './NewMatches';
+import { NoMatches } from './NoMatches';
 
 const SKELETON = <SkeletonList thumbnailClassName="h-14 w-14 rounded-full" />;
 
@@ -43,13 +43,7 @@ function NoConversations({ newMatches }: { newMatches: PagedQuery<MatchPage> }):
       </View>
     );
   }
-  return (
-    <EmptyState
-      mascot="rooster"
-      title={t('matches.emptyTitle')}
-      action={{ label: t('matches.keepSwiping'), onPress: () => router.navigate('/') }}
-    />
-  );
+  return <NoMatches />;
 }
 
 export function MatchesScreen(): ReactNode {

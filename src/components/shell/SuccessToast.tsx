@@ -11,7 +11,11 @@ export function SuccessToast({ toast }: { toast: ToastConfigParams<unknown> }): 
   if (!toast.text1) return null;
   return (
     <View className="pointer-events-none max-w-full px-5 pt-12" aria-hidden={!toast.isVisible}>
-      <View role="status" className="flex-row items-center gap-2 rounded-card bg-text px-4 py-2.5" style={SHADOWS.floating}>
+      <View
+        role="status"
+        className="flex-row items-center gap-2 rounded-card bg-text px-4 py-2.5"
+        style={SHADOWS.floating}
+      >
         <Icon icon={CircleCheck} color="background" size={18} />
         <Text variant="smallStrong" color="background" className="shrink">
           {toast.text1}
