@@ -12,6 +12,7 @@ const VARIANTS = {
   primary: { backgroundClass: 'bg-primary', color: 'onPrimary' },
   secondary: { backgroundClass: 'bg-tint', color: 'primary' },
   neutral: { backgroundClass: 'bg-field', color: 'text' },
+  onField: { backgroundClass: 'bg-surface', color: 'primary' },
   danger: { backgroundClass: 'bg-danger', color: 'onPrimary' },
   text: { backgroundClass: 'bg-transparent', color: 'primary' },
   dangerText: { backgroundClass: 'bg-transparent', color: 'danger' },

@@ -14,7 +14,7 @@ const MASCOT_SIZE = 220;
 const SHORT_WINDOW_MASCOT_SIZE = 136;
 
 interface EmptyStateProps {
-  mascot: keyof typeof MASCOTS;
+  mascot?: keyof typeof MASCOTS;
   title: string;
   message?: string;
   action?: ButtonProps;
@@ -27,13 +27,15 @@ export function EmptyState({ mascot, title, message, action, children }: EmptySt
   const size = useIsShortWindow() ? SHORT_WINDOW_MASCOT_SIZE : MASCOT_SIZE;
   return (
     <View className="w-full max-w-80 grow justify-center gap-2 self-center py-4">
-      <View className="mb-3 self-center rounded-full bg-tint" style={{ padding: size * 0.05 }}>
-        <Image
-          source={MASCOTS[mascot]}
-          contentFit="contain"
-          style={{ width: size * 0.9, height: size * 0.9 }}
-        />
-      </View>
+      {mascot && (
+        <View className="mb-3 self-center rounded-full bg-tint" style={{ padding: size * 0.05 }}>
+          <Image
+            source={MASCOTS[mascot]}
+            contentFit="contain"
+            style={{ width: size * 0.9, height: size * 0.9 }}
+          />
+        </View>
+      )}
       <Text variant="heading" role="heading" className="text-center">
         {title}
       </Text>

@@ -10,23 +10,31 @@ interface QueryFallbackProps {
   query: Pick<UseQueryResult, 'error' | 'isPaused'> & { refetch: () => unknown };
   /** `Skeleton` blocks in the shape of the content. */
   skeleton: ReactNode;
+  /** For a part of a screen: no mascot, and Retry is not the main button. */
+  isCompact?: boolean;
 }
 
 /** What a query shows while it has no data: the loading, offline or error state. */
-export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
+export function QueryFallback({ query, skeleton, isCompact }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
+  const mascot = isCompact ? undefined : 'lacedHen';
   if (query.isPaused) {
     return (
-      <EmptyState mascot="lacedHen" title={t('common.loadFailed')} message={t('common.loadsWhenOnline')} />
+      <EmptyState mascot={mascot} title={t('common.loadFailed')} message={t('common.loadsWhenOnline')} />
     );
   }
   if (!query.error) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
   return (
     <EmptyState
-      mascot="lacedHen"
+      mascot={mascot}
       title={t('common.loadFailed')}
       message={getErrorMessage(query.error)}
-      action={{ label: t('common.retry'), icon: RotateCw, onPress: query.refetch }}
+      action={{
+        label: t('common.retry'),
+        icon: RotateCw,
+        variant: isCompact ? 'secondary' : 'primary',
+        onPress: query.refetch,
+      }}
     />
   );
 }

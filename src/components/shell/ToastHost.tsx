@@ -23,7 +23,7 @@ function ToastCard({ toast, icon, color }: ToastCardProps): ReactNode {
     <View className="w-full px-3" aria-hidden={!toast.isVisible}>
       <Touchable
         role="alert"
-        className="min-h-14 flex-row items-center gap-3 rounded-card border border-border bg-surface px-4 py-2.5"
+        className="min-h-14 flex-row items-center gap-3 rounded-card border border-border bg-surface px-4 py-2.5 dark:bg-border"
         style={SHADOWS.floating}
         onPress={() => {
           toast.hide();
