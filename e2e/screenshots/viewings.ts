@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createMatchedUsers } from '../support/api';
 import { confirmPickerValue, getButton, getField, getOption, getText } from '../support/locators';
 import { setNotificationState } from '../support/notifications';
@@ -25,7 +26,10 @@ defineScreenshots('viewing proposal', async (context) => {
   await getButton(page, t('viewings.form.send')).click();
   await captureScreen(page, 'viewing-proposal-errors');
 
-  await captureLoadingAndError(context, page, `/matches/${match.id}`, 'viewing-proposal');
+  // The list of matches supplies a known match, even when its own request fails.
+  const unknownId = randomUUID();
+  await page.goto(`/chat/${unknownId}/viewing`);
+  await captureLoadingAndError(context, page, `/matches/${unknownId}`, 'viewing-proposal');
 });
 
 defineScreenshots('viewing card', async ({ t, language, openApp, captureScreen }) => {

@@ -25,6 +25,15 @@ it('shows a message as sent, then delivered, then read', async () => {
   expect(await screen.findByText(/^Read \d/)).toBeOnTheScreen();
 });
 
+it('appends a suggested greeting to the draft of an empty chat', async () => {
+  await renderChat(new FakeChat(0));
+  await typeText('Message', 'Hello.');
+
+  await pressButton('Which bloodline?');
+
+  expect(screen.getByDisplayValue('Hello. Which bloodline?')).toBeOnTheScreen();
+});
+
 it('shows a message as failed after 30 s, and as pending again after a tap', async () => {
   await renderChat();
   setOnline(false);

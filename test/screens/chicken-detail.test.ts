@@ -67,7 +67,7 @@ describe('Chicken Detail', () => {
     renderDetail({ ...fields, owner: buildUser({ id: MY_USER_ID }) });
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Edit')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Edit chicken')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^(Like|Report)$/)).not.toBeOnTheScreen();
   });
 

@@ -26,6 +26,7 @@ export function PagedSection<Item extends { id: string }>({
     return (
       <QueryFallback
         query={query}
+        isCompact
         skeleton={<SkeletonList thumbnailClassName="h-12 w-12 rounded-xl" rowCount={2} />}
       />
     );

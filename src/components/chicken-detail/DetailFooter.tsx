@@ -46,7 +46,7 @@ export function DetailFooter({ chicken, isOwner }: { chicken: Chicken; isOwner: 
     <ScreenFooter>
       {isOwner ? (
         <Button
-          label={t('common.edit')}
+          label={t('editor.editTitle')}
           icon={Pencil}
           onPress={() => router.navigate(`/chicken/${chicken.id}/edit`)}
         />

@@ -34,7 +34,7 @@ export function FavoriteTile({ favorite: { chickenId, chicken } }: { favorite: F
         </Text>
         <Button
           label={t('common.remove')}
-          variant="secondary"
+          variant="onField"
           size="small"
           isLoading={setFavorite.isPending}
           onPress={removeFavorite}

@@ -20,6 +20,7 @@ export function HealthSummaryList({ chickenId }: { chickenId: string }): ReactNo
     return (
       <QueryFallback
         query={summary}
+        isCompact
         skeleton={<SkeletonList thumbnailClassName="h-10 w-10 rounded-xl" rowCount={2} />}
       />
     );

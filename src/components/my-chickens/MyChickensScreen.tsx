@@ -37,7 +37,7 @@ export function MyChickensScreen(): ReactNode {
     <EmptyState
       mascot="bantam"
       title={t('myChickens.noMatches')}
-      action={{ label: t('myChickens.showAll'), variant: 'secondary', onPress: () => setFilters(NO_FILTERS) }}
+      action={{ label: t('myChickens.showAll'), onPress: () => setFilters(NO_FILTERS) }}
     />
   ) : (
     <EmptyState

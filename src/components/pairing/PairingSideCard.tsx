@@ -13,7 +13,7 @@ export function PairingSideCard({ role, side }: { role: ParentRole; side: Pairin
   return (
     <View className="flex-1 items-center">
       <NodeThumbnail node={node} className="h-24 w-24 rounded-card" />
-      <Badge label={t(`pedigree.roles.${role}`)} tone={SEX_BY_ROLE[role]} className="-mt-3" />
+      <Badge label={t(`pedigree.roles.${role}`)} tone={SEX_BY_ROLE[role]} className="-mt-3 mb-1" />
       <Text variant="subheading" numberOfLines={2} className="max-w-full text-center">
         {getNodeName(node)}
       </Text>

@@ -47,7 +47,7 @@ export function ParentRequestCard({ request }: { request: ParentRequest }): Reac
       </View>
       {status === 'pending' && (
         <Text variant="subheading">
-          {t(`parentRequests.question.${role}`, { name: getNodeName(parent) })}
+          {t(`parentRequests.question.${role}`, { name: getNodeName(parent), childName: getNodeName(child) })}
         </Text>
       )}
       <View>

@@ -42,7 +42,7 @@ export function ParentRequestsScreen(): ReactNode {
             mascot="rooster"
             title={t(`parentRequests.${status}.emptyTitle`)}
             message={t(`parentRequests.${status}.emptyMessage`)}
-            action={{ label: t('common.goBack'), variant: 'secondary', onPress: navigateBack }}
+            action={{ label: t('common.goBack'), onPress: navigateBack }}
           />
         }
       />

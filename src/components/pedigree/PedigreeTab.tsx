@@ -29,6 +29,7 @@ export function PedigreeTab({ chicken }: { chicken: Chicken }): ReactNode {
     return (
       <QueryFallback
         query={pedigree}
+        isCompact
         skeleton={<SkeletonList thumbnailClassName="h-24 w-24 rounded-xl" rowCount={2} />}
       />
     );

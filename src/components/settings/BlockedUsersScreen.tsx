@@ -66,7 +66,7 @@ export function BlockedUsersScreen(): ReactNode {
             mascot="hen"
             title={t('blocks.emptyTitle')}
             message={t('blocks.emptyMessage')}
-            action={{ label: t('common.goBack'), variant: 'secondary', onPress: navigateBack }}
+            action={{ label: t('common.goBack'), onPress: navigateBack }}
           />
         }
       />

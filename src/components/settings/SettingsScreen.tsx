@@ -7,6 +7,7 @@ import { ScrollContainer } from '@/components/core/ScrollContainer';
 import { Text } from '@/components/core/Text';
 import { NotificationsBanner } from '@/components/notifications/NotificationsBanner';
 import { useOptimisticProfile } from '@/hooks/account/useSettings';
+import { useIsOnline } from '@/hooks/query/app-status';
 import { useOutboxEntries } from '@/hooks/session/session-services';
 import { isMessageEntry } from '@/outbox/outbox-entry';
 import { DeleteAccountRow, SignOutRow } from './AccountRows';
@@ -20,11 +21,15 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useOptimisticProfile();
   const unsentMessageCount = useOutboxEntries((entries) => entries.filter(isMessageEntry).length);
+  const isOnline = useIsOnline();
   if (!profile) return null;
 
   return (
     <View className="flex-1 bg-background">
-      <ProfileHeader profile={profile} />
+      {/* Continues the offline banner behind the header's rounded corners. */}
+      <View className={isOnline ? 'bg-background' : 'bg-warning-tint'}>
+        <ProfileHeader profile={profile} />
+      </View>
       <OfflineBanner />
       <ScrollContainer className="gap-4 pt-4">
         <NotificationsBanner />

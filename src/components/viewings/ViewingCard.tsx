@@ -27,6 +27,7 @@ export function ViewingCard({ viewing, match }: { viewing: Viewing; match: Match
   const { id, lat, lng, mapUrl, note } = viewing;
   const isAccepted = state === 'accepted';
   const isAwaitingAnswer = state === 'awaitingMe' || state === 'awaitingOtherUser';
+  const isUpcoming = isAccepted || isAwaitingAnswer;
 
   return (
     // The key keeps a recycled list cell from showing the map or the pending answer of another viewing.
@@ -39,9 +40,9 @@ export function ViewingCard({ viewing, match }: { viewing: Viewing; match: Match
           icon={isAccepted ? Check : undefined}
         />
       </View>
-      <ViewingSummary viewing={viewing} isUpcoming={isAccepted || isAwaitingAnswer} />
+      <ViewingSummary viewing={viewing} isUpcoming={isUpcoming} />
       {note !== null && (
-        <Text variant="small" selectable>
+        <Text variant="small" color={isUpcoming ? 'text' : 'muted'} selectable>
           {note}
         </Text>
       )}

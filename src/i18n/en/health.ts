@@ -37,7 +37,7 @@ export const health = {
   typeRequired: 'Choose a type',
   date: 'Date given',
   nextDueDate: 'Next due date',
-  reminderHint: 'We’ll remind you at 08:00 on the date you choose',
+  reminderHint: 'We’ll remind you at 08:00 that day',
   remindersDisabledHint: 'Your reminders are off. Turn them on in Profile.',
   notePlaceholder: 'Product, lot number, how it was given',
 };

@@ -14,6 +14,6 @@ export const likes = {
   emptyReceivedMessage: 'Keepers who like your chickens show up here. Clear photos get more likes.',
   openMyChickens: 'Go to My Chickens',
   emptySentTitle: 'You haven’t liked a chicken yet',
-  emptySentMessage: 'Swipe right or tap the heart, and it shows up here.',
+  emptySentMessage: 'Swipe right or tap the heart,\nand it shows up here.',
   browse: 'Browse chickens',
 };

@@ -15,7 +15,7 @@ export const parentRequests = {
     emptyTitle: 'Nothing confirmed yet',
     emptyMessage: 'What you confirm is listed here, and you can revoke it at any time.',
   },
-  question: { sire: 'Is {{name}} this chicken’s sire?', dam: 'Is {{name}} this chicken’s dam?' },
+  question: { sire: 'Is {{name}} the sire of {{childName}}?', dam: 'Is {{name}} the dam of {{childName}}?' },
   parent: { sire: 'Sire · your chicken', dam: 'Dam · your chicken' },
   child: 'Offspring',
   childHatchedOn: 'Hatched {{date}}',

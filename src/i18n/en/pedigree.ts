@@ -31,7 +31,7 @@ export const pedigree = {
   needsConfirmation: 'Others see this parent once {{name}} confirms.',
   noCandidates: 'No chicken to choose here. You can add one by name.',
   addAncestor: 'Add by name only',
-  addAncestorHint: 'For a chicken with no profile. Shown as unverified.',
+  addAncestorHint: 'A name without a profile shows as unverified.',
   addAndSelect: 'Add and choose',
   name: 'Name',
   nameRequired: 'Enter a name',

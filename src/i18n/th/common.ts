@@ -9,7 +9,6 @@ export const common = {
   close: 'ปิด',
   delete: 'ลบ',
   done: 'เสร็จสิ้น',
-  edit: 'แก้ไข',
   loading: 'กำลังโหลด',
   remove: 'นำออก',
   retry: 'ลองอีกครั้ง',

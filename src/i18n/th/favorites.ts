@@ -1,7 +1,7 @@
 export const favorites = {
   add: 'เก็บเป็นตัวโปรด',
   remove: 'นำออกจากตัวโปรด',
-  removeMessage: '{{name}} จะไม่อยู่ในหน้าตัวโปรดของคุณอีก',
+  removeMessage: '{{name}} จะหายไปจากหน้าตัวโปรด',
   removeHint: 'กดค้างที่รูปไก่เพื่อนำออก',
   unavailable: 'ไก่ตัวนี้ไม่เปิดให้ดูแล้ว',
   emptyTitle: 'ยังไม่มีไก่ตัวโปรด',

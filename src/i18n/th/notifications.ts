@@ -3,7 +3,7 @@ export const notifications = {
     matches: 'แมตช์ใหม่',
     messages: 'ข้อความ',
     viewings: 'นัดดูไก่',
-    records: 'สุขภาพและเพาะพันธุ์',
+    records: 'สุขภาพและการเพาะพันธุ์',
   },
   disabled: 'การแจ้งเตือนปิดอยู่',
   enable: 'เปิดเลย',

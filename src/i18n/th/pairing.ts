@@ -1,6 +1,6 @@
 export const pairing = {
   prompt: 'เลือกไก่ของคุณที่จะจับคู่ผสมพันธุ์กับ {{name}}',
-  partnerSexes: { rooster: 'ตัวผู้ของฉัน', hen: 'ตัวเมียของฉัน', unknown: 'ยังไม่ทราบเพศ' },
+  partnerSexes: { rooster: 'ตัวผู้ของฉัน', hen: 'ตัวเมียของฉัน', unknown: 'ไม่ทราบเพศ' },
   noPartners: {
     rooster: 'คุณยังไม่มีไก่ตัวผู้',
     hen: 'คุณยังไม่มีไก่ตัวเมีย',
@@ -14,7 +14,7 @@ export const pairing = {
   coefficient: 'อัตราเลือดชิดของลูกไก่',
   notEnoughRecords: {
     title: 'ข้อมูลยังไม่พอ',
-    message: 'ทั้งสองตัวต้องมีบันทึกพ่อหรือแม่ จึงจะบอกได้ว่าเป็นญาติกันหรือไม่',
+    message: 'ทั้งสองตัวต้องมีบันทึกพ่อหรือแม่\nจึงจะบอกได้ว่าเป็นญาติกันหรือไม่',
   },
   levels: {
     noCommonAncestor: {

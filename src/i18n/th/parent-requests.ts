@@ -14,7 +14,7 @@ export const parentRequests = {
     emptyTitle: 'ยังไม่มีรายการที่ยืนยัน',
     emptyMessage: 'รายการที่ยืนยันแล้วจะอยู่ที่นี่ และถอนได้ทุกเมื่อ',
   },
-  question: { sire: '{{name}} เป็นพ่อของไก่ตัวนี้ใช่ไหม', dam: '{{name}} เป็นแม่ของไก่ตัวนี้ใช่ไหม' },
+  question: { sire: '{{name}} เป็นพ่อของ {{childName}} ใช่ไหม', dam: '{{name}} เป็นแม่ของ {{childName}} ใช่ไหม' },
   parent: { sire: 'พ่อพันธุ์ · ไก่ของคุณ', dam: 'แม่พันธุ์ · ไก่ของคุณ' },
   child: 'ลูก',
   childHatchedOn: 'ลูก · ฟักออก {{date}}',
