@@ -39,7 +39,7 @@ export function Dialog({ isOpen, title, onClose, onHidden, isInline, children }:
       <View
         role={isInline ? 'dialog' : undefined}
         onAccessibilityEscape={onClose}
-        className="max-h-[90%] w-full max-w-sm self-center overflow-hidden rounded-sheet bg-surface"
+        className="max-h-[90%] w-full max-w-sm self-center overflow-hidden rounded-sheet border border-border bg-surface"
       >
         <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-6">
           <Text variant="heading" role="heading" className="text-center">
