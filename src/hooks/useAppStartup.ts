@@ -7,6 +7,7 @@ import { useEffect, useState } from 'react';
 import { FONTS } from '@/constants/theme';
 import { selectLanguage, useLanguageStore } from '@/stores/language-store';
 import { restoreStores } from '@/stores/persisted-stores';
+import { removeDataOnSessionEnd } from './account/account-data';
 import { trackAppStatus } from './query/app-status';
 import { startQueryPersistence } from './query/query-persistence';
 
@@ -18,6 +19,8 @@ export function useAppStartup(): boolean {
     [FONTS.body]: NotoSansThaiLooped_400Regular,
     [FONTS.strong]: NotoSansThaiLooped_600SemiBold,
   });
+
+  useEffect(removeDataOnSessionEnd, []);
 
   useEffect(() => {
     trackAppStatus();

@@ -3,19 +3,16 @@ import { useChickenDraftStore } from './chicken-draft-store';
 import { useChatDraftStore } from './chat-draft-store';
 import { useDiscoverFiltersStore } from './discover-filters-store';
 import { useLanguageStore } from './language-store';
-import { useLastUserStore } from './last-user-store';
 import { useNotificationPromptStore } from './notification-prompt-store';
 import { useSessionStore } from './session-store';
 import { useSwipeStore } from './swipe-store';
 
 /** The stores whose content belongs to the signed-in account. */
-// prettier-ignore
 const ACCOUNT_STORES = [
   useAnnouncedMatchesStore,
   useChickenDraftStore,
   useChatDraftStore,
   useDiscoverFiltersStore,
-  useLastUserStore,
   useSwipeStore,
 ];
 

@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createOutboxStorage } from '@/outbox/outbox-storage';
+import { setChatDraft, useChatDraftStore } from '@/stores/chat-draft-store';
 import { device, server } from '../support/environment';
 import { failWith } from '../support/fake-server';
-import { buildAccount, buildProfile, MY_USER_ID } from '../support/fixtures';
-import { pressButton, renderApp, typeText } from '../support/render-app';
+import { buildAccount, buildMedia, buildProfile, MY_USER_ID } from '../support/fixtures';
+import { pressButton, renderApp, setInForeground, typeText } from '../support/render-app';
 
 const findToggle = (name, checked) => screen.findByRole('switch', { name, checked });
 
@@ -52,6 +53,57 @@ it('shows the saved profile', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('heading', { name: 'Ping River Farm' })).toBeOnTheScreen();
+});
+
+describe('avatar', () => {
+  const media = buildMedia();
+  const getSavedAvatarIds = () => server.getRequests('saveProfile').map(({ body }) => body.avatarMediaId);
+
+  async function selectPhoto() {
+    await pressButton('Choose from library');
+    await pressButton('Use 1 photo');
+    // The photo is prepared asynchronously.
+    await screen.findByRole('button', { name: 'Change profile photo' });
+  }
+
+  beforeEach(async () => {
+    const profile = buildProfile({ avatarUrl: buildMedia().thumbnailUrl });
+    server.handleRequest('getAccount', () => buildAccount({ profile }));
+    server.handleRequest('saveProfile', () => profile);
+    device.files.uploadFile.mockResolvedValue({ status: 200, body: JSON.stringify(media) });
+    renderApp('/settings/profile');
+    await pressButton('Change profile photo');
+  });
+
+  it('is replaced by the uploaded photo', async () => {
+    await selectPhoto();
+
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(getSavedAvatarIds()).toEqual([media.id]);
+  });
+
+  it('stays selected after a failed upload', async () => {
+    device.files.uploadFile.mockRejectedValueOnce(new Error('Connection reset'));
+    await selectPhoto();
+    await pressButton('Save');
+    await screen.findByText(/Can’t connect/);
+
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(getSavedAvatarIds()).toEqual([media.id]);
+  });
+
+  it('is removed', async () => {
+    await pressButton('Remove photo');
+
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(getSavedAvatarIds()).toEqual([null]);
+  });
 });
 
 it('explains that another account has the new phone number', async () => {
@@ -126,6 +178,22 @@ it('asks before a sign-out deletes an unsent message, then clears the phone', as
   expect(device.downloads.deleteArchives).toHaveBeenCalledTimes(1);
 });
 
+it('clears the phone when the server ends the session', async () => {
+  const readCache = () => device.cacheStorage.getItem('query-cache');
+  renderApp('/profile');
+  await waitFor(async () => expect(await readCache()).toContain('Lanna Farm'));
+  setChatDraft(randomUUID(), 'Hello');
+  server.handleRequest('updateSettings', failWith(401, 'unauthorized'));
+  server.handleRequest('refreshSession', failWith(401, 'refresh_token_invalid'));
+
+  fireEvent.press(await findToggle('Messages', true));
+
+  await screen.findByText('Send code');
+  await waitFor(async () => expect(await readCache()).not.toContain('Lanna Farm'));
+  expect(useChatDraftStore.getState()).toEqual({});
+  expect(device.files.deleteAllStoredFiles).toHaveBeenCalledTimes(1);
+});
+
 describe('suspension', () => {
   it('replaces the current screen when a request is refused', async () => {
     renderApp('/profile');
@@ -137,6 +205,36 @@ describe('suspension', () => {
 
     expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
     expect(screen.getByText('support@example.com')).toBeOnTheScreen();
+  });
+
+  it('leaves the export available', async () => {
+    serveSuspendedAccount();
+    renderApp('/');
+
+    await pressButton('Download my data');
+
+    await waitFor(() => expect(device.downloads.shareArchive).toHaveBeenCalledTimes(1));
+  });
+
+  it('leaves sign-out available', async () => {
+    serveSuspendedAccount();
+    renderApp('/');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('Send code')).toBeOnTheScreen();
+  });
+
+  it('opens Discover on a return to the foreground after it was lifted', async () => {
+    serveSuspendedAccount();
+    renderApp('/');
+    await screen.findByText('Your account is suspended');
+    server.handleRequest('getAccount', () => buildAccount());
+
+    setInForeground(false);
+    setInForeground(true);
+
+    expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
   });
 
   it('leaves account deletion available', async () => {

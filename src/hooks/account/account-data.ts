@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { getDevice } from '@/device/device';
 import { createOutboxStorage } from '@/outbox/outbox-storage';
 import { resetAccountStores } from '@/stores/persisted-stores';
-import { endSession, getSession } from '@/stores/session-store';
+import { useSessionStore } from '@/stores/session-store';
 import { queryClient } from '../query/query-client';
 import { queryKeys } from '../query/query-keys';
 
@@ -12,12 +12,26 @@ export function clearAccountState(): void {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== queryKeys.appConfig[0] });
 }
 
-/** Ends the session and removes the account's data from the phone, the outbox and cached photos included. */
-export async function removeAccountFromPhone(): Promise<void> {
-  const session = getSession();
-  endSession();
+async function removeAccountData(userId: string): Promise<void> {
   clearAccountState();
-  if (session) await createOutboxStorage(session.userId).saveEntries([]);
   const { files, downloads } = getDevice();
-  await Promise.all([files.deleteAllStoredFiles(), downloads.deleteArchives(), Image.clearDiskCache()]);
+  await Promise.all([
+    createOutboxStorage(userId).saveEntries([]),
+    files.deleteAllStoredFiles(),
+    downloads.deleteArchives(),
+    Image.clearDiskCache(),
+  ]);
+}
+
+/**
+ * Removes the account's data from the phone when the user or the server ends its session.
+ * Returns the function that unsubscribes.
+ */
+export function removeDataOnSessionEnd(): () => void {
+  return useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+    if (session || !previousSession) return;
+    removeAccountData(previousSession.userId).catch((error: unknown) =>
+      console.warn('Removing the account data failed', error),
+    );
+  });
 }

@@ -15,7 +15,14 @@ export function useUserId(): string | undefined {
 
 export function useAccount(): UseQueryResult<Account> {
   const isSignedIn = useUserId() !== undefined;
-  return useQuery({ queryKey: queryKeys.account, queryFn: getAccount, enabled: isSignedIn, ...PERSIST_ALL });
+  return useQuery({
+    queryKey: queryKeys.account,
+    queryFn: getAccount,
+    enabled: isSignedIn,
+    // No event reports a suspension or its end.
+    refetchOnWindowFocus: 'always',
+    ...PERSIST_ALL,
+  });
 }
 
 export function cacheProfile(profile: Profile): void {

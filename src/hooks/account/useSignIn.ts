@@ -1,7 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { getLanguage } from '@/i18n/i18n';
 import { requestCode, verifyCode } from '@/services/auth-service';
-import { useLastUserStore } from '@/stores/last-user-store';
 import { startSession } from '@/stores/session-store';
 import type { Tokens, VerifyCodeRequest } from '@/types/api';
 import { clearAccountState } from './account-data';
@@ -18,8 +17,8 @@ export function useSignIn(): UseMutationResult<Tokens, Error, VerifyCodeRequest>
     mutationFn: verifyCode,
     meta: { isErrorShownByCaller: true },
     onSuccess: (tokens) => {
-      if (useLastUserStore.getState().userId !== tokens.userId) clearAccountState();
-      useLastUserStore.setState({ userId: tokens.userId });
+      // A response that arrived after the previous session ended may have written to the cache.
+      clearAccountState();
       startSession(tokens);
     },
   });

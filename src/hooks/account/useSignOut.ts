@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { revokeSession } from '@/services/auth-service';
-import { removeAccountFromPhone } from './account-data';
+import { endSession } from '@/stores/session-store';
 
 /** Needs the network: a session that the server still holds would keep sending pushes to this phone. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: revokeSession, onSuccess: removeAccountFromPhone });
+  return useMutation({ mutationFn: revokeSession, onSuccess: endSession });
 }
