@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { getHistoryQueryOptions } from '@/hooks/chat/history-query';
-import { pruneHistories, syncHistory } from '@/hooks/chat/history-sync';
+import { syncHistory, trimClosedHistories } from '@/hooks/chat/history-sync';
 import { cacheMessage, cacheViewing, getCachedHistory } from '@/hooks/chat/message-cache';
 import { cacheMatch, findCachedMatch, getMatchListKey } from '@/hooks/matches/match-cache';
 import { invalidateLiveQueries } from '@/hooks/query/live-updates';
@@ -86,7 +86,7 @@ describe('messages', () => {
     chat.storeMessages(60);
     await syncHistory(chat.match);
 
-    pruneHistories([chat.match]);
+    trimClosedHistories();
 
     expect(getSequences(chat)).toEqual(buildRange(12, 61));
   });

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/hooks/query/query-client';
-import { server } from '../support/environment';
+import { device, server } from '../support/environment';
 import { FakeChat } from '../support/fake-chat';
+import { failWith } from '../support/fake-server';
 import { buildMatch, buildMessage, buildPage, buildUser } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 
@@ -10,10 +11,11 @@ function buildConversation(overrides = {}) {
   return { ...match, lastMessage: buildMessage(match, 1), lastSequence: 1, ...overrides };
 }
 
-function serveConversations(matches, nextCursor = null) {
-  server.handleRequest('getMatchPage', ({ query }) =>
-    query.kind === 'new' || query.cursor ? buildPage([]) : buildPage(matches, nextCursor),
-  );
+function serveConversations(matches, getSecondPage) {
+  server.handleRequest('getMatchPage', ({ query }) => {
+    if (query.kind === 'new') return buildPage([]);
+    return query.cursor ? getSecondPage() : buildPage(matches, getSecondPage ? 'cursor' : null);
+  });
 }
 
 async function renderMatches() {
@@ -56,7 +58,7 @@ it.each([
 });
 
 it('counts the unread messages of chats that are not loaded in the tab badge', async () => {
-  serveConversations([buildConversation({ unreadCount: 1 })], 'cursor');
+  serveConversations([buildConversation({ unreadCount: 1 })], failWith(503, 'service_unavailable'));
   server.handleRequest('getMatchSummary', () => ({ unreadCount: 7 }));
 
   renderApp('/favorites');
@@ -89,4 +91,32 @@ it('leads a user without a chicken from the empty list to the editor', async () 
   await pressButton('Add a chicken');
 
   await waitFor(() => expect(app.getPathname()).toBe('/chicken/new'));
+});
+
+describe('a chat on the second page', () => {
+  let chat;
+
+  beforeEach(() => {
+    chat = new FakeChat(2);
+    chat.updateMatch({ unreadCount: 2 });
+    const firstMatch = buildConversation();
+    serveConversations([firstMatch], () => buildPage([chat.match]));
+    server.handleRequest('getMessagePage', ({ params, query }) =>
+      params.id === firstMatch.id ? buildPage([firstMatch.lastMessage]) : chat.getMessagePage(query),
+    );
+    renderApp('/favorites');
+  });
+
+  it('is reported as delivered on start', async () => {
+    const expectedReceipt = { matchId: chat.match.id, messageId: chat.messages[1].id };
+
+    await waitFor(() => expect(server.getEvents('message:delivered')).toEqual([expectedReceipt]));
+  });
+
+  it('is stored for offline use with its messages', async () => {
+    const readCache = () => device.cacheStorage.getItem('query-cache');
+
+    await waitFor(async () => expect(await readCache()).toContain(chat.messages[0].id));
+    expect(await readCache()).toContain(chat.match.otherChicken.id);
+  });
 });

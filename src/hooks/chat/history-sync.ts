@@ -1,9 +1,10 @@
 import type { Match } from '@/types/api';
+import { applyLiveUpdate } from '../query/live-updates';
 import { queryClient } from '../query/query-client';
 import { queryKeys } from '../query/query-keys';
 import { type ChatHistory, findOpenViewingMessage, trimHistory } from './chat-history';
 import { getHistoryQueryOptions } from './history-query';
-import { getHistoryKey, removeDeletedUserMessages, updateCachedHistory } from './message-cache';
+import { getHistoryKey, removeDeletedUserMessages } from './message-cache';
 
 export const SYNC_RETRY_DELAY_MS = 5000;
 
@@ -21,12 +22,8 @@ export async function syncHistory(match: Match): Promise<boolean> {
   return isHistorySynced(match);
 }
 
-/** Bounds the offline cache: of the closed chats, it keeps the last messages of `listedMatches` only. */
-export function pruneHistories(listedMatches: Match[]): void {
-  const queryCache = queryClient.getQueryCache();
-  for (const query of queryCache.findAll({ queryKey: queryKeys.messages, type: 'inactive' })) {
-    const match = listedMatches.find(({ id }) => query.queryKey.includes(id));
-    if (match) updateCachedHistory(match.id, trimHistory);
-    else queryCache.remove(query);
-  }
+/** Keeps only the last messages of each chat that is not on screen. */
+export function trimClosedHistories(): void {
+  const queries = queryClient.getQueryCache().findAll({ queryKey: queryKeys.messages, type: 'inactive' });
+  for (const { queryKey } of queries) applyLiveUpdate(queryKey, trimHistory);
 }

@@ -1,16 +1,20 @@
 import { useEffect, useRef } from 'react';
 import type { Match } from '@/types/api';
 import { useMatchList } from '../matches/useMatchList';
+import { usePagedItems } from '../query/usePagedQuery';
+import { usePrefetchPages } from '../query/usePrefetchPages';
 import { useSessionServices, useSocketEvent } from '../session/session-services';
 import { useIsConnected } from '../session/useIsConnected';
-import { pruneHistories, SYNC_RETRY_DELAY_MS, syncHistory } from './history-sync';
+import { SYNC_RETRY_DELAY_MS, syncHistory, trimClosedHistories } from './history-sync';
 
-/** Downloads the chats that are listed offline, one at a time, and reports their messages as delivered. */
+/** Downloads each chat for offline use, one at a time, and reports its messages as delivered. */
 export function useChatSync(): void {
   const { connection } = useSessionServices();
   const isConnected = useIsConnected();
-  const matches = useMatchList('conversation').data?.pages[0]?.items;
+  const conversations = useMatchList('conversation');
+  const matches = usePagedItems(conversations);
   const reportedSequences = useRef(new Map<string, number>());
+  usePrefetchPages(conversations);
   // New matches open offline too, even if the Matches tab was never shown.
   useMatchList('new');
 
@@ -18,7 +22,7 @@ export function useChatSync(): void {
   useSocketEvent('disconnect', () => reportedSequences.current.clear());
 
   useEffect(() => {
-    if (!isConnected || !matches) return;
+    if (!isConnected) return;
     let isCancelled = false;
     let retryTimer: ReturnType<typeof setTimeout>;
 
@@ -41,7 +45,7 @@ export function useChatSync(): void {
         retryTimer = setTimeout(() => syncChats(failedMatches), SYNC_RETRY_DELAY_MS);
     }
 
-    pruneHistories(matches);
+    trimClosedHistories();
     void syncChats(matches);
     return () => {
       isCancelled = true;

@@ -1,9 +1,10 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import type { Chicken, OwnChickenPage, Sex } from '@/types/api';
 import { matchesQuery } from '@/utils/text';
 import { useIsOnline } from '../query/app-status';
 import { type PagedQuery, usePagedItems, usePagedQuery } from '../query/usePagedQuery';
+import { usePrefetchPages } from '../query/usePrefetchPages';
 import { useDebouncedValue } from '../useDebouncedValue';
 import { getMyChickensOptions, useMyChickens } from './useMyChickens';
 
@@ -23,15 +24,10 @@ export function useOfflineMyChickens(query: string, sex: Sex | undefined): Paged
   const cachedResult = usePagedQuery({ ...getMyChickensOptions(), select: filterPages });
   const hasCachedMatches = usePagedItems(cachedResult).length > 0;
 
-  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = cachedResult;
-  const pageCount = data?.pages.length ?? 0;
-  const canFetchNextPage = hasNextPage && fetchStatus === 'idle' && !isError;
-  useEffect(() => {
-    if (canFetchNextPage && pageCount < PREFETCHED_PAGE_COUNT) void fetchNextPage({ cancelRefetch: false });
-  }, [canFetchNextPage, pageCount, fetchNextPage]);
+  usePrefetchPages(cachedResult, PREFETCHED_PAGE_COUNT);
 
   const debouncedQuery = useDebouncedValue(query);
-  const needsServer = useIsOnline() && hasNextPage;
+  const needsServer = useIsOnline() && cachedResult.hasNextPage;
   const serverResult = useMyChickens(needsServer ? { query: debouncedQuery, sex } : {});
   const isServerResultCurrent = debouncedQuery === query && !serverResult.isPlaceholderData;
 

@@ -1,6 +1,6 @@
 import { getMatchPage } from '@/services/matches-service';
 import type { MatchPage } from '@/types/api';
-import { PERSIST_FIRST_PAGE } from '../query/query-persistence';
+import { PERSIST_ALL } from '../query/query-persistence';
 import { type PagedQuery, usePagedQuery } from '../query/usePagedQuery';
 import { getMatchListKey } from './match-cache';
 import type { MatchKind } from './match-updates';
@@ -12,6 +12,6 @@ export function useMatchList(kind: MatchKind): PagedQuery<MatchPage> {
     refetchOnWindowFocus: 'always',
     // Structural sharing compares by index, so it would copy every match below one that moved to the top.
     structuralSharing: false,
-    ...PERSIST_FIRST_PAGE,
+    ...PERSIST_ALL,
   });
 }

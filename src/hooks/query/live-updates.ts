@@ -1,4 +1,4 @@
-import { noop, type Query, type QueryKey } from '@tanstack/react-query';
+import { hashKey, noop, type Query, type QueryKey } from '@tanstack/react-query';
 import { invalidateQueries, queryClient } from './query-client';
 
 function getPendingFetch(query: Query | undefined): Promise<unknown> | undefined {
@@ -17,7 +17,7 @@ export function applyLiveUpdate<Data>(queryKey: QueryKey, update: (data: Data) =
     if (updatedData !== data) queryClient.setQueryData(queryKey, updatedData);
   }
   updateData();
-  getPendingFetch(queryClient.getQueryCache().find({ queryKey }))?.then(updateData, noop);
+  getPendingFetch(queryClient.getQueryCache().get(hashKey(queryKey)))?.then(updateData, noop);
 }
 
 /** Invalidates the queries under `queryKey` after events may have been lost. */
