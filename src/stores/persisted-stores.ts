@@ -4,6 +4,7 @@ import { useChatDraftStore } from './chat-draft-store';
 import { useDiscoverFiltersStore } from './discover-filters-store';
 import { useLanguageStore } from './language-store';
 import { useNotificationPromptStore } from './notification-prompt-store';
+import { useSentPhotosStore } from './sent-photos-store';
 import { useSessionStore } from './session-store';
 import { useSwipeStore } from './swipe-store';
 
@@ -13,6 +14,7 @@ const ACCOUNT_STORES = [
   useChickenDraftStore,
   useChatDraftStore,
   useDiscoverFiltersStore,
+  useSentPhotosStore,
   useSwipeStore,
 ];
 

@@ -4,11 +4,12 @@ import { MediaViewer } from '@/components/media/MediaViewer';
 import { renewAccessToken, useChatImageSources } from '@/hooks/chat/useChatImageSources';
 import { useSocketEvent } from '@/hooks/session/session-services';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { removeSentPhoto } from '@/stores/sent-photos-store';
 import type { Media } from '@/types/api';
 import { PhotoFrame } from './PhotoFrame';
 
-export function MessagePhoto({ image }: { image: Media }): ReactNode {
-  const sources = useChatImageSources(image);
+export function MessagePhoto({ image, clientId }: { image: Media; clientId: string }): ReactNode {
+  const sources = useChatImageSources(image, clientId);
   const viewer = useDisclosure();
   const hasFailed = useRef(false);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -18,6 +19,12 @@ export function MessagePhoto({ image }: { image: Media }): ReactNode {
     if (hasFailed.current) setAttemptCount(attemptCount + 1);
     hasFailed.current = false;
   });
+
+  function handleLoadError(): void {
+    hasFailed.current = true;
+    // Without its stored file, a sent photo loads from the server.
+    removeSentPhoto(clientId);
+  }
 
   function openViewer(): void {
     renewAccessToken();
@@ -34,7 +41,7 @@ export function MessagePhoto({ image }: { image: Media }): ReactNode {
           placeholderContentFit="cover"
           cachePolicy="memory-disk"
           transition={180}
-          onError={() => (hasFailed.current = true)}
+          onError={handleLoadError}
           style={{ flex: 1 }}
         />
       </PhotoFrame>

@@ -28,7 +28,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowData): React
   return (
     <View className={clsx('gap-0.5 py-[3px]', isOwn ? 'items-end' : 'items-start')}>
       {message.body !== null && <TextBubble body={message.body} isOwn={isOwn} />}
-      {message.image && <MessagePhoto image={message.image} />}
+      {message.image && <MessagePhoto image={message.image} clientId={message.clientId} />}
       {message.viewing && <ViewingCard viewing={message.viewing} match={match} />}
       {isGroupEnd && (
         <Text variant="caption" color="muted" className="px-1">

@@ -1,4 +1,4 @@
-import { getDevice } from '@/device/device';
+import { addSentPhoto } from '@/stores/sent-photos-store';
 import type { Match } from '@/types/api';
 import { cacheMatch, findCachedMatch, refreshMatch, updateCachedMatch } from '../matches/match-cache';
 import { applyReceipts, type Receipts } from '../matches/match-updates';
@@ -51,6 +51,6 @@ export function useChatEvents(): void {
   useOutboxResult((entry, { match, message }) => {
     if (match) cacheMatch(match);
     if (message) cacheMessage(message);
-    if (entry.kind === 'image') void getDevice().files.deleteStoredFile(entry.fileName);
+    if (entry.kind === 'image') addSentPhoto(entry);
   });
 }
