@@ -4,6 +4,7 @@ import { useChatDraftStore } from './chat-draft-store';
 import { useDiscoverFiltersStore } from './discover-filters-store';
 import { useLanguageStore } from './language-store';
 import { useNotificationPromptStore } from './notification-prompt-store';
+import { usePendingLinkStore } from './pending-link-store';
 import { useSentPhotosStore } from './sent-photos-store';
 import { useSessionStore } from './session-store';
 import { useSwipeStore } from './swipe-store';
@@ -18,12 +19,10 @@ const ACCOUNT_STORES = [
   useSwipeStore,
 ];
 
+const DEVICE_STORES = [useLanguageStore, useNotificationPromptStore, usePendingLinkStore, useSessionStore];
+
 export async function restoreStores(): Promise<void> {
-  await Promise.all(
-    [useSessionStore, useLanguageStore, useNotificationPromptStore, ...ACCOUNT_STORES].map((store) =>
-      store.persist.rehydrate(),
-    ),
-  );
+  await Promise.all([...DEVICE_STORES, ...ACCOUNT_STORES].map((store) => store.persist.rehydrate()));
 }
 
 function resetStore(store: {

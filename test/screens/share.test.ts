@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { endSession } from '@/stores/session-store';
@@ -68,6 +69,20 @@ describe('chicken link while signed out', () => {
     await screen.findByText('Sign in or create an account');
 
     await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
+    await signIn();
+
+    await waitFor(() => expect(app.getPathname()).toBe(`/chicken/${chicken.id}`));
+  });
+
+  it('opens a link that arrived before a restart', async () => {
+    const getLinkingURL = jest.spyOn(linking, 'getLinkingURL').mockReturnValue(url);
+    const firstLaunch = renderApp(`/chicken/${chicken.id}`, { isSignedIn: false });
+    await screen.findByText('Sign in or create an account');
+    await waitFor(async () => expect(await AsyncStorage.getItem('pending-link')).toContain(chicken.id));
+    firstLaunch.unmount();
+    getLinkingURL.mockReturnValue(null);
+
+    const app = renderApp('/', { isSignedIn: false });
     await signIn();
 
     await waitFor(() => expect(app.getPathname()).toBe(`/chicken/${chicken.id}`));

@@ -1,9 +1,15 @@
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
+import { usePendingLinkStore } from '@/stores/pending-link-store';
 import { parseChickenPath } from '@/utils/chicken-link';
 import { useAccount, useUserId } from '../account/useAccount';
 import { useAppConfig } from '../useCatalog';
+
+function storeChickenLink(url: string | null): void {
+  const path = parseChickenPath(url);
+  if (path) usePendingLinkStore.setState({ path });
+}
 
 /**
  * The router drops a link that arrives before sign-in and onboarding are complete. This hook opens it
@@ -16,22 +22,22 @@ export function useChickenLinkAfterSignIn(): void {
   const isSignInIncomplete = !isSignedIn || profile === null;
   const canOpenLink = isSignedIn && hasAppConfig && profile?.status === 'active';
 
-  const [launchPath] = useState(() => parseChickenPath(getLinkingURL()));
-  const pendingPath = useRef(launchPath);
-  const wasSignInShown = useRef(false);
+  const isLaunchLinkHandled = useRef(false);
 
   useEffect(() => {
     if (!isSignInIncomplete) return;
-    wasSignInShown.current = true;
-    const subscription = addEventListener('url', ({ url }) => {
-      pendingPath.current = parseChickenPath(url) ?? pendingPath.current;
-    });
+    if (!isLaunchLinkHandled.current) storeChickenLink(getLinkingURL());
+    isLaunchLinkHandled.current = true;
+    const subscription = addEventListener('url', ({ url }) => storeChickenLink(url));
     return () => subscription.remove();
   }, [isSignInIncomplete]);
 
   useEffect(() => {
     if (!canOpenLink) return;
-    if (wasSignInShown.current && pendingPath.current) router.push(pendingPath.current);
-    pendingPath.current = undefined;
+    isLaunchLinkHandled.current = true;
+    const { path } = usePendingLinkStore.getState();
+    if (!path) return;
+    usePendingLinkStore.setState({ path: null });
+    router.push(path);
   }, [canOpenLink]);
 }
