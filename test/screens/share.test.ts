@@ -40,6 +40,16 @@ describe('share sheet', () => {
     expect(setStringAsync).toHaveBeenCalledWith(SHARE_URL);
   });
 
+  it('lets the owner revoke the link of a draft', async () => {
+    await openShareSheet({ ...ownChicken, status: 'draft' }, SHARE_URL);
+
+    await pressButton('Turn off public link');
+    await pressButton('Turn off');
+
+    await waitFor(() => expect(screen.queryByText('Share this chicken')).toBeNull());
+    expect(server.getRequests('revokeShareLink')).toHaveLength(1);
+  });
+
   it('lets another user send the link but not revoke it', async () => {
     await openShareSheet(buildChicken(), SHARE_URL);
 

@@ -57,7 +57,7 @@ export function DetailHeader({ chicken, isOwner, scrollY, galleryHeight }: Detai
           className="mr-auto"
           onPress={navigateBack}
         />
-        {chicken.status === 'active' && <ShareButton chicken={chicken} />}
+        <ShareButton chicken={chicken} />
         {!isOwner && (
           <IconButton
             icon={Flag}

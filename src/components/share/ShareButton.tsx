@@ -20,7 +20,8 @@ export function ShareButton({ chicken }: { chicken: Chicken }): ReactNode {
   const shareLink = useShareLink(chicken.id);
   const isOwner = useUserId() === chicken.owner.id;
   const url = shareLink.data?.url;
-  if (!isOwner && !url) return null;
+  const canEnable = isOwner && chicken.status === 'active';
+  if (!canEnable && !url) return null;
 
   return (
     <>

@@ -52,7 +52,13 @@ export function ShareLinkActions({ chicken, url, canRevoke }: ShareLinkActionsPr
         </Text>
         <Button label={t('share.copy')} icon={Copy} variant="neutral" size="small" onPress={copyLink} />
       </View>
-      <Button label={t('share.send')} icon={Share2} onPress={sendLink} />
+      {chicken.status === 'active' ? (
+        <Button label={t('share.send')} icon={Share2} onPress={sendLink} />
+      ) : (
+        <Text variant="small" color="warning">
+          {t('share.paused')}
+        </Text>
+      )}
       {canRevoke && (
         <Button
           label={t('share.revoke')}

@@ -15,6 +15,7 @@ export const share = {
   enable: 'Turn on public link',
   send: 'Send link',
   message: 'See {{name}} ({{breed}}) on KaiNgam {{url}}',
+  paused: 'The link doesn’t open while this chicken isn’t shown to others.',
   copy: 'Copy',
   copied: 'Link copied',
   revoke: 'Turn off public link',
