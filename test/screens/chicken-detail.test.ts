@@ -27,6 +27,17 @@ describe('Chicken Detail', () => {
     expect(await screen.findByText('KR-204')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['health', 'Health'],
+    ['unknown', 'About'],
+  ])('opens ?tab=%s on the tab %s', async (tab, expectedName) => {
+    server.handleRequest('getChicken', () => chicken);
+
+    renderApp(`/chicken/${chicken.id}?tab=${tab}`);
+
+    expect(await screen.findByRole('tab', { name: expectedName })).toBeSelected();
+  });
+
   it('counts a like before the server has it', async () => {
     server.handleRequest('saveSwipe', failWith(503, 'service_unavailable'));
     renderDetail();

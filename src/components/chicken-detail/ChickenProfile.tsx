@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { OfflineBanner } from '@/components/core/OfflineBanner';
@@ -23,16 +24,23 @@ export function ChickenProfile({ chicken }: { chicken: Chicken }): ReactNode {
   );
   const scrollY = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
+  const scrollRef = useRef<Animated.ScrollView>(null);
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+
+  // The tab that a link selects starts below the viewport.
+  useEffect(() => {
+    if (tab) scrollRef.current?.scrollTo({ y: galleryHeight });
+  }, [tab, galleryHeight]);
 
   return (
     <View className="flex-1 bg-surface">
       <DetailHeader chicken={chicken} isOwner={isOwner} scrollY={scrollY} galleryHeight={galleryHeight} />
-      <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
+      <Animated.ScrollView ref={scrollRef} onScroll={handleScroll} scrollEventThrottle={16}>
         <ChickenGallery key={chicken.media.length} media={chicken.media} height={galleryHeight} />
         <View className="-mt-7 gap-4 rounded-t-sheet bg-surface px-5 pb-6 pt-4">
           {isOwner && <StatusNotice chicken={chicken} />}
           <ChickenOverview chicken={chicken} />
-          <DetailTabs chicken={chicken} />
+          <DetailTabs key={tab} chicken={chicken} initialTab={tab} />
         </View>
       </Animated.ScrollView>
       <OfflineBanner />

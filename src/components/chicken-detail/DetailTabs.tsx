@@ -11,9 +11,9 @@ import { AboutTab } from './AboutTab';
 const TAB_PANELS = { about: AboutTab, pedigree: PedigreeTab, health: HealthTab };
 const TAB_NAMES = ['about', 'pedigree', 'health'] as const;
 
-export function DetailTabs({ chicken }: { chicken: Chicken }): ReactNode {
+export function DetailTabs({ chicken, initialTab }: { chicken: Chicken; initialTab?: string }): ReactNode {
   const { t } = useTranslation();
-  const [selectedName, setSelectedName] = useState<keyof typeof TAB_PANELS>('about');
+  const [selectedName, setSelectedName] = useState(TAB_NAMES.find((name) => name === initialTab) ?? 'about');
   const TabPanel = TAB_PANELS[selectedName];
   return (
     <>
