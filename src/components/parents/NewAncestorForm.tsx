@@ -1,8 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/core/Button';
@@ -11,23 +8,18 @@ import { Text } from '@/components/core/Text';
 import { useCreateAncestor } from '@/hooks/pedigree/useAncestors';
 import type { Ancestor, ParentSex } from '@/types/api';
 import { showSubmitError } from '@/utils/form-errors';
-import { buildAncestorSchema } from './ancestor-schema';
+import type { AncestorDraft } from './useAncestorDraft';
 
 interface NewAncestorFormProps {
   sex: ParentSex;
-  initialName: string;
+  draft: AncestorDraft;
   onCreated: (ancestor: Ancestor) => void;
-  onCancel: () => void;
 }
 
-export function NewAncestorForm({ sex, initialName, onCreated, onCancel }: NewAncestorFormProps): ReactNode {
+export function NewAncestorForm({ sex, draft, onCreated }: NewAncestorFormProps): ReactNode {
   const { t } = useTranslation();
-  const [clientId] = useState(randomUUID);
+  const { clientId, form, closeForm } = draft;
   const createAncestor = useCreateAncestor();
-  const form = useForm({
-    resolver: zodResolver(buildAncestorSchema()),
-    defaultValues: { name: initialName, bandNumber: '' },
-  });
 
   const submitForm = form.handleSubmit((values) =>
     createAncestor.mutate(
@@ -43,7 +35,7 @@ export function NewAncestorForm({ sex, initialName, onCreated, onCancel }: NewAn
           control={form.control}
           name="name"
           label={t('pedigree.name')}
-          autoFocus={initialName === ''}
+          autoFocus={form.getValues('name') === ''}
         />
         <FormTextField
           control={form.control}
@@ -53,7 +45,7 @@ export function NewAncestorForm({ sex, initialName, onCreated, onCancel }: NewAn
           autoCorrect={false}
         />
         <View className="flex-row gap-3 pt-1">
-          <Button label={t('common.back')} variant="neutral" onPress={onCancel} />
+          <Button label={t('common.back')} variant="neutral" onPress={closeForm} />
           <Button
             label={t('pedigree.addAndSelect')}
             isLoading={createAncestor.isPending}

@@ -15,6 +15,7 @@ import { getNodeName, SEX_BY_ROLE } from '@/components/pedigree/pedigree-nodes';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ParentCandidate, ParentRole, PedigreeNode, SetParentsRequest } from '@/types/api';
 import { ParentPicker } from './ParentPicker';
+import { useAncestorDraft } from './useAncestorDraft';
 
 interface ParentFieldProps<Values extends SetParentsRequest, Output> {
   control: Control<Values, unknown, Output>;
@@ -32,6 +33,7 @@ export function ParentField<Values extends SetParentsRequest, Output>(
   const { control, role, storedParent, childId, getHint } = props;
   const { t } = useTranslation();
   const picker = useDisclosure();
+  const ancestorDraft = useAncestorDraft();
   const { field, fieldState } = useController({ control, name: `${role}Id` as FieldPath<Values> });
   const [selectedParent, setSelectedParent] = useState<ParentCandidate | null>();
   const parent = selectedParent === undefined ? storedParent : selectedParent;
@@ -42,6 +44,7 @@ export function ParentField<Values extends SetParentsRequest, Output>(
   function selectParent(candidate: ParentCandidate | null): void {
     Keyboard.dismiss();
     picker.close();
+    ancestorDraft.resetDraft();
     setSelectedParent(candidate);
     field.onChange(candidate?.id ?? null);
   }
@@ -83,7 +86,7 @@ export function ParentField<Values extends SetParentsRequest, Output>(
         />
       )}
       <Sheet isOpen={picker.isOpen} onClose={picker.close} title={prompt} isFullHeight>
-        <ParentPicker sex={SEX_BY_ROLE[role]} childId={childId} onSelect={selectParent} />
+        <ParentPicker sex={SEX_BY_ROLE[role]} childId={childId} ancestorDraft={ancestorDraft} onSelect={selectParent} />
       </Sheet>
     </>
   );

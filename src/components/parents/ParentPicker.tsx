@@ -7,34 +7,25 @@ import { Button } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
 import { NodeRow } from '@/components/pedigree/NodeRow';
 import { useParentCandidates } from '@/hooks/pedigree/usePedigree';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ParentCandidate, ParentSex } from '@/types/api';
 import { NewAncestorForm } from './NewAncestorForm';
+import type { AncestorDraft } from './useAncestorDraft';
 
 interface ParentPickerProps {
   sex: ParentSex;
   /** The node whose parent is being set, which the list leaves out. */
   childId?: string;
+  ancestorDraft: AncestorDraft;
   onSelect: (candidate: ParentCandidate) => void;
 }
 
 /** The content of a sheet that selects a parent, or creates a name-only ancestor and selects that. */
-export function ParentPicker({ sex, childId, onSelect }: ParentPickerProps): ReactNode {
+export function ParentPicker({ sex, childId, ancestorDraft, onSelect }: ParentPickerProps): ReactNode {
   const { t } = useTranslation();
   const search = useSearchText();
   const candidates = useParentCandidates(sex, search.query, childId);
-  const ancestorForm = useDisclosure();
 
-  if (ancestorForm.isOpen) {
-    return (
-      <NewAncestorForm
-        sex={sex}
-        initialName={search.text.trim()}
-        onCreated={onSelect}
-        onCancel={ancestorForm.close}
-      />
-    );
-  }
+  if (ancestorDraft.isFormOpen) return <NewAncestorForm sex={sex} draft={ancestorDraft} onCreated={onSelect} />;
   return (
     <NodeList
       search={search}
@@ -47,7 +38,7 @@ export function ParentPicker({ sex, childId, onSelect }: ParentPickerProps): Rea
           variant="secondary"
           size="small"
           className="my-1.5"
-          onPress={ancestorForm.open}
+          onPress={() => ancestorDraft.openForm(search.text.trim())}
         />
       }
       empty={
