@@ -9,13 +9,6 @@ async function getStoredMessages(user, match) {
   return items.map((message) => message.body ?? message.kind);
 }
 
-function countStoredFiles(page) {
-  return page.evaluate(async () => {
-    const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle('unsent-media');
-    return (await Array.fromAsync(directory.keys())).length;
-  });
-}
-
 const getLargestImageWidth = (scope) =>
   scope.locator('img').evaluateAll((images) => Math.max(...images.map((image) => image.naturalWidth)));
 

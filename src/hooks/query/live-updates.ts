@@ -23,10 +23,9 @@ export function applyLiveUpdate<Data>(queryKey: QueryKey, update: (data: Data) =
 /** Invalidates the queries under `queryKey` after events may have been lost. */
 export function invalidateLiveQueries(queryKey: QueryKey): void {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    const invalidateQuery = (): void => invalidateQueries(query.queryKey);
     // An invalidation restarts a refetch, but only joins a first fetch, whose result may predate the loss.
     const firstFetch = query.state.data === undefined ? getPendingFetch(query) : undefined;
-    if (firstFetch) firstFetch.then(invalidateQuery, noop);
-    else invalidateQuery();
+    firstFetch?.then(() => invalidateQueries(query.queryKey), noop);
   }
+  invalidateQueries(queryKey);
 }
