@@ -3,8 +3,8 @@ import { queryClient } from '@/hooks/query/query-client';
 import { device, server } from '../support/environment';
 import { FakeChat } from '../support/fake-chat';
 import { failWith } from '../support/fake-server';
-import { buildMatch, buildMessage, buildPage, buildUser } from '../support/fixtures';
-import { renderApp } from '../support/render-app';
+import { buildChicken, buildMatch, buildMessage, buildPage, buildUser } from '../support/fixtures';
+import { renderApp, waitForSocket } from '../support/render-app';
 
 function buildConversation(overrides = {}) {
   const match = buildMatch();
@@ -55,6 +55,21 @@ it.each([
   server.emitEvent('match:update', chat.updateMatch(fields));
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it("removes a user's chicken from Favorites when that user blocks the viewer", async () => {
+  const chat = new FakeChat();
+  const chicken = buildChicken({ owner: chat.match.otherUser });
+  server.handleRequest('listFavorites', () =>
+    buildPage([{ chickenId: chicken.id, chicken: chat.match.isReadOnly ? null : chicken }]),
+  );
+  renderApp('/favorites');
+  await screen.findByText(chicken.name);
+  await waitForSocket();
+
+  server.emitEvent('match:update', chat.updateMatch({ isReadOnly: true }));
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });
 
 it('counts the unread messages of chats that are not loaded in the tab badge', async () => {

@@ -4,9 +4,9 @@ import { blockUser } from '@/services/blocks-service';
 import { requestConfirmation } from '@/stores/confirmation-store';
 import type { UserSummary } from '@/types/api';
 import { showToast } from '@/utils/toast';
-import { invalidateBlockQueries } from './block-cache';
+import { invalidateRelationshipQueries } from '../users/relationship-cache';
 
-type NamedUser = Pick<UserSummary, 'id' | 'displayName'>;
+export type NamedUser = Pick<UserSummary, 'id' | 'displayName'>;
 
 interface BlockAction {
   /** Asks for confirmation first. `onBlocked` runs once the server has stored the block. */
@@ -19,7 +19,7 @@ export function useBlockUser(): BlockAction {
   const { mutate, isPending } = useMutation({
     mutationFn: (user: NamedUser) => blockUser(user.id),
     onSuccess: (_result, user) => {
-      invalidateBlockQueries();
+      invalidateRelationshipQueries();
       showToast('success', t('blocks.blocked', { name: user.displayName }));
     },
   });

@@ -5,6 +5,7 @@ import { applyReceipts, type Receipts } from '../matches/match-updates';
 import { invalidateLiveQueries } from '../query/live-updates';
 import { queryKeys } from '../query/query-keys';
 import { useOutboxResult, useSocketEvent } from '../session/session-services';
+import { invalidateRelationshipQueries } from '../users/relationship-cache';
 import { isNewerViewing } from './chat-history';
 import { cacheMessage, cacheViewing, getCachedHistory } from './message-cache';
 
@@ -22,8 +23,10 @@ function isPossiblyOutdated(match: Match): boolean {
 }
 
 function handleMatchEvent(match: Match): void {
+  const wasReadOnly = findCachedMatch(match.id)?.isReadOnly ?? false;
   if (isPossiblyOutdated(match)) refreshMatch(match.id);
   cacheMatch(match);
+  if (match.isReadOnly !== wasReadOnly) invalidateRelationshipQueries();
 }
 
 function cacheReceipts(matchId: string, receipts: Receipts): void {

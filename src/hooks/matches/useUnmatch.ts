@@ -1,8 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { unmatchUsers } from '@/services/matches-service';
 import type { Match } from '@/types/api';
-import { invalidateQueries } from '../query/query-client';
-import { queryKeys } from '../query/query-keys';
+import { invalidateRelationshipQueries } from '../users/relationship-cache';
 import { cacheMatch } from './match-cache';
 
 export function useUnmatch(): UseMutationResult<Match, Error, string> {
@@ -10,8 +9,7 @@ export function useUnmatch(): UseMutationResult<Match, Error, string> {
     mutationFn: unmatchUsers,
     onSuccess: (match) => {
       cacheMatch(match);
-      // An unmatch cancels the future viewings.
-      invalidateQueries(queryKeys.messages, queryKeys.reminders, queryKeys.users);
+      invalidateRelationshipQueries();
     },
   });
 }

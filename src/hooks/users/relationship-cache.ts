@@ -1,8 +1,8 @@
 import { invalidateQueries } from '../query/query-client';
 import { queryKeys } from '../query/query-keys';
 
-/** A block changes what each user sees of the other, closes their chat and cancels their viewings. */
-export function invalidateBlockQueries(): void {
+/** For a block, an unmatch or an account deletion, which change what two users see of each other. */
+export function invalidateRelationshipQueries(): void {
   invalidateQueries(
     queryKeys.blocks,
     queryKeys.chicken,
