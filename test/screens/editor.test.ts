@@ -177,18 +177,15 @@ it("prefills a chick's profile and links it after the save", async () => {
   ]);
 });
 
-it('updates the chicken that an earlier attempt created with other values', async () => {
-  server.handleRequest('getChickPrefill', () => ({ breed: 'betong', hatchDate: '2026-06-01' }));
-  server.handleRequest('createChicken', () => chicken);
-  renderApp('/chicken/new?chickId=chick-1');
-  await fillIndividualFields();
+it('shows a rejected save as a toast and keeps the input', async () => {
+  server.handleRequest('updateChicken', failWith(400, 'bad_request'));
+  renderEditScreen();
+  await typeText('Name', 'Mook');
 
   await pressButton('Save');
 
-  await screen.findByText('Saved Mook');
-  expect(server.getRequests('updateChicken')).toMatchObject([
-    { params: { id: chicken.id }, body: { name: 'Mook' } },
-  ]);
+  expect(await screen.findByText('That didn’t work. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mook');
 });
 
 it('explains denied camera access and links to the settings', async () => {

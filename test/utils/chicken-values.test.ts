@@ -29,6 +29,17 @@ it.each(['๒.๕', '2,5', ' 2.5 '])('reads the weight %j as 2.5', (weightKg) =>
   expect(toChickenFields(buildValues({ weightKg })).weightKg).toBe(2.5);
 });
 
+it.each([
+  [30, []],
+  [31, ['name']],
+])('validates a name of %i characters', (length, expectedFieldNames) => {
+  expect(getInvalidFieldNames(buildValues({ name: '🐓'.repeat(length) }))).toEqual(expectedFieldNames);
+});
+
+it.each(['0.1', '10'])('accepts the weight %j', (weightKg) => {
+  expect(getInvalidFieldNames(buildValues({ weightKg }))).toEqual([]);
+});
+
 it.each(['0.09', '10.01', '-1', 'two'])('rejects the weight %j', (weightKg) => {
   expect(getInvalidFieldNames(buildValues({ weightKg }))).toEqual(['weightKg']);
 });

@@ -4,8 +4,8 @@ import { hasErrorCode } from '@/services/api-error';
 import { createChicken, updateChicken } from '@/services/chickens-service';
 import { isUploadedPhoto, type UploadItem } from '@/services/upload-item';
 import { requestConfirmation } from '@/stores/confirmation-store';
-import type { Chicken, CreateChickenRequest } from '@/types/api';
-import { areValuesEqual, toChickenFields, toChickenValues } from '@/utils/chicken-values';
+import type { Chicken } from '@/types/api';
+import { toChickenFields } from '@/utils/chicken-values';
 import { useLinkChick } from '../clutches/useLinkChick';
 import { cacheSavedChicken } from './own-chicken-cache';
 import type { DraftController } from './useChickenDraft';
@@ -22,15 +22,6 @@ async function confirmFailedUploads(items: UploadItem[]): Promise<boolean> {
   });
 }
 
-/** After a lost response the server returns the first attempt's chicken, which lacks any later edit. */
-async function createOrUpdateChicken({ clientId, ...request }: CreateChickenRequest): Promise<Chicken> {
-  const chicken = await createChicken({ clientId, ...request });
-  const isCurrent =
-    areValuesEqual(toChickenValues(chicken), toChickenValues(request)) &&
-    chicken.media.map(({ id }) => id).join() === request.mediaIds.join();
-  return isCurrent ? chicken : updateChicken(chicken.id, request);
-}
-
 async function sendDraft(
   { clientId, form, uploadQueue }: DraftController,
   chickenId?: string,
@@ -45,7 +36,7 @@ async function sendDraft(
     ...toChickenFields(form.getValues()),
     mediaIds: items.flatMap(({ media }) => media?.id ?? []),
   };
-  return chickenId ? updateChicken(chickenId, request) : createOrUpdateChicken({ ...request, clientId });
+  return chickenId ? updateChicken(chickenId, request) : createChicken({ ...request, clientId });
 }
 
 /**
