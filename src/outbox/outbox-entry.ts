@@ -13,7 +13,7 @@ export type OutboxEntry = OutboxOperation & {
   clientId: string;
   /** When the user queued or last retried it, in epoch milliseconds. */
   queuedAt: number;
-  /** Set when the operation failed for good. The entry then waits for the user and blocks no other. */
+  /** Set when the operation failed permanently. The entry then waits for the user and blocks no other. */
   rejectionCode?: ApiError['code'];
 };
 

@@ -103,7 +103,7 @@ export class Outbox {
       result = await this.sendEntry(entry);
     } catch (error) {
       if (error instanceof ApiError && error.isRetryable) throw error;
-      // A rejected swipe is for a chicken that is gone, so the user has nothing to retry.
+      // A rejected swipe is for an unavailable chicken, so the user has nothing to retry.
       if (!isMessageEntry(entry)) return this.removeEntry(entry.clientId);
       const rejectionCode = error instanceof ApiError ? error.code : 'internal_error';
       return this.updateEntry(entry.clientId, { rejectionCode });

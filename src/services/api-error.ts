@@ -41,3 +41,8 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, code: ApiError['code']): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** For a file transfer, whose native errors have no code. */
+export function toTransferError(error: unknown): ApiError {
+  return error instanceof ApiError ? error : new ApiError('network_error', { message: String(error) });
+}

@@ -1,6 +1,6 @@
 import { getDevice } from '@/device/device';
 import { sendWithAccessToken } from './access-token';
-import { ApiError } from './api-error';
+import { ApiError, toTransferError } from './api-error';
 import { toAbsoluteUrl } from './transport';
 
 /** Streams the account's archive to a file, without a total timeout, and returns the file's URI. */
@@ -16,7 +16,7 @@ export function downloadAccountData(fileName: string): Promise<string> {
       if (errorBody !== undefined) throw ApiError.fromResponse(status, JSON.parse(errorBody));
       return fileUri;
     } catch (error) {
-      throw error instanceof ApiError ? error : new ApiError('network_error', { message: String(error) });
+      throw toTransferError(error);
     }
   });
 }

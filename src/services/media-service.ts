@@ -1,7 +1,7 @@
 import { getDevice } from '@/device/device';
 import type { CreateUploadRequest, Media, UploadTarget } from '@/types/api';
 import { sendWithAccessToken } from './access-token';
-import { ApiError } from './api-error';
+import { ApiError, toTransferError } from './api-error';
 import { httpClient } from './http-client';
 import { toAbsoluteUrl } from './transport';
 
@@ -40,7 +40,7 @@ async function putFile(
     if (status >= 400) throw ApiError.fromResponse(status, JSON.parse(body));
     return JSON.parse(body) as Media;
   } catch (error) {
-    throw error instanceof ApiError ? error : new ApiError('network_error', { message: String(error) });
+    throw toTransferError(error);
   } finally {
     clearTimeout(idleTimer);
   }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/core/Button';
 import { FormScreen } from '@/components/core/FormScreen';
 import { Text } from '@/components/core/Text';
-import { useSaveProfile } from '@/hooks/account/useAccount';
+import { useSaveProfile } from '@/hooks/account/useSaveProfile';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { getLanguage } from '@/i18n/i18n';
 import { showSubmitError } from '@/utils/form-errors';

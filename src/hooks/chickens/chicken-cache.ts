@@ -1,6 +1,7 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { Chicken, ChickenPage } from '@/types/api';
 import { applyLiveUpdate } from '../query/live-updates';
+import { mapPagedItems } from '../query/paged-cache';
 import { queryClient } from '../query/query-client';
 import { queryKeys } from '../query/query-keys';
 
@@ -14,9 +15,6 @@ export function updateCachedChicken(chickenId: string, fields: Partial<Chicken>)
 
   applyLiveUpdate([...queryKeys.chicken, chickenId], updateChicken);
   for (const [queryKey] of queryClient.getQueriesData({ queryKey: queryKeys.discover })) {
-    applyLiveUpdate<InfiniteData<ChickenPage>>(queryKey, (data) => ({
-      ...data,
-      pages: data.pages.map((page) => ({ ...page, items: page.items.map(updateChicken) })),
-    }));
+    applyLiveUpdate<InfiniteData<ChickenPage>>(queryKey, (data) => mapPagedItems(data, (cards) => cards.map(updateChicken)));
   }
 }

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import type { Chicken, OwnChickenPage, Sex } from '@/types/api';
 import { matchesQuery } from '@/utils/text';
 import { useIsOnline } from '../query/app-status';
+import { mapPagedItems } from '../query/paged-cache';
 import { type PagedQuery, usePagedItems, usePagedQuery } from '../query/usePagedQuery';
 import { usePrefetchPages } from '../query/usePrefetchPages';
 import { useDebouncedValue } from '../useDebouncedValue';
@@ -17,7 +18,7 @@ export function useOfflineMyChickens(query: string, sex: Sex | undefined): Paged
     (data: InfiniteData<OwnChickenPage>) => {
       const isMatch = (chicken: Chicken): boolean =>
         (!sex || chicken.sex === sex) && matchesQuery([chicken.name, chicken.bandNumber ?? ''], query);
-      return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.filter(isMatch) })) };
+      return mapPagedItems(data, (chickens) => chickens.filter(isMatch));
     },
     [query, sex],
   );

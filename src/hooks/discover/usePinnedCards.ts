@@ -21,7 +21,7 @@ function useAvailableCards(cards: Chicken[]): Chicken[] {
 
 /**
  * Returns the unswiped cards, with the visible ones kept in front of whatever a refetch brings.
- * A visible card that a refetch omits is either gone or now on a later page, so it is requested separately.
+ * A visible card that a refetch omits is either unavailable or on a later page, so it is requested separately.
  */
 export function usePinnedCards(
   filters: DiscoverFilters,

@@ -12,6 +12,7 @@ import {
   setChickenParents,
 } from '@/services/pedigrees-service';
 import type { ChickenPage, ParentCandidatePage, ParentSex, Pedigree, SetParentsRequest } from '@/types/api';
+import { mapPagedItems } from '../query/paged-cache';
 import { invalidateQueries } from '../query/query-client';
 import { queryKeys } from '../query/query-keys';
 import { type PagedQuery, usePagedQuery } from '../query/usePagedQuery';
@@ -39,10 +40,7 @@ export function useParentCandidates(
   return usePagedQuery({
     queryKey: [...queryKeys.pedigrees, 'candidates', sex, query],
     getPage: (cursor) => getParentCandidates({ sex, query, cursor }),
-    select: (data) => ({
-      ...data,
-      pages: data.pages.map((page) => ({ ...page, items: page.items.filter(({ id }) => id !== childId) })),
-    }),
+    select: (data) => mapPagedItems(data, (candidates) => candidates.filter(({ id }) => id !== childId)),
     placeholderData: keepPreviousData,
     // A new match or a matched user's new chicken adds candidates without invalidating this query.
     staleTime: 0,

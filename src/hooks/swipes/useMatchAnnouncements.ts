@@ -5,7 +5,6 @@ import { claimAnnouncement } from '@/stores/announced-matches-store';
 import type { Match } from '@/types/api';
 import { showBanner } from '@/utils/toast';
 import { useAccount } from '../account/useAccount';
-import { cacheMatch } from '../matches/match-cache';
 import { invalidateQueries } from '../query/query-client';
 import { queryKeys } from '../query/query-keys';
 import { useOutboxResult, useSessionServices, useSocketEvent } from '../session/session-services';
@@ -27,9 +26,7 @@ export function useMatchAnnouncements(): { match: Match | undefined; dismissMatc
   useOutboxResult((entry, { match }) => {
     if (entry.kind !== 'swipe' || entry.action !== 'like') return;
     invalidateQueries([...queryKeys.chicken, entry.chickenId], queryKeys.likes);
-    if (!match) return;
-    cacheMatch(match);
-    if (!match.isReadOnly) enqueueMatch(match);
+    if (match && !match.isReadOnly) enqueueMatch(match);
   });
 
   useSocketEvent('match:new', (match) => {
