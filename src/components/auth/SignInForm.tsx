@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/core/Button';
@@ -7,8 +6,8 @@ import { Text } from '@/components/core/Text';
 import { useRequestCode } from '@/hooks/account/useSignIn';
 import { useAppConfig } from '@/hooks/useCatalog';
 import type { SignInMethod } from '@/types/api';
-import { getErrorMessage } from '@/utils/error-message';
 import { IdentifierField } from './IdentifierField';
+import { useIdentifierSubmission } from './useIdentifierSubmission';
 
 const ALL_METHODS: SignInMethod[] = ['phone', 'email'];
 
@@ -18,19 +17,13 @@ export function SignInForm(): ReactNode {
   const requestCode = useRequestCode();
   const [selectedMethod, setSelectedMethod] = useState<SignInMethod>('phone');
   const [identifiers, setIdentifiers] = useState({ phone: '', email: '' });
-  const [error, setError] = useState<string>();
   const method = methods.includes(selectedMethod) ? selectedMethod : 'email';
-
-  function submitIdentifier(): void {
-    if (requestCode.isPending) return;
-    const identifier = identifiers[method].trim();
-    if (!identifier) return setError(t(`auth.required.${method}`));
-    setError(undefined);
-    requestCode.mutate(identifier, {
-      onSuccess: () => router.push({ pathname: '/verify', params: { identifier } }),
-      onError: (requestError) => setError(getErrorMessage(requestError)),
-    });
-  }
+  const { error, clearError, submitIdentifier } = useIdentifierSubmission({
+    method,
+    text: identifiers[method],
+    requestCode,
+    verifyPath: '/verify',
+  });
 
   return (
     <>
@@ -43,7 +36,7 @@ export function SignInForm(): ReactNode {
           value={method}
           onChange={(value) => {
             setSelectedMethod(value);
-            setError(undefined);
+            clearError();
           }}
         />
       )}
@@ -55,7 +48,7 @@ export function SignInForm(): ReactNode {
         onSubmitEditing={submitIdentifier}
         onChangeText={(text) => {
           setIdentifiers({ ...identifiers, [method]: text });
-          setError(undefined);
+          clearError();
         }}
       />
       <Button

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { PickerOption } from '@/components/core/OptionPicker';
 import { useCatalog } from '@/hooks/useCatalog';
 import { getLanguage } from '@/i18n/i18n';
-import type { Breed, Province } from '@/types/api';
+import type { Breed, Province, Sex } from '@/types/api';
+
+const SEXES: Sex[] = ['rooster', 'hen', 'unknown'];
 
 function toSortedOptions(
   entries: (Province | Breed)[],
@@ -36,4 +38,9 @@ export function useBreedOptions(): PickerOption[] {
       return toSortedOptions(groupBreeds, getEntryName).map((option) => ({ ...option, section }));
     });
   }, [breeds, getEntryName, t]);
+}
+
+export function useSexOptions(): { value: Sex; label: string }[] {
+  const { t } = useTranslation();
+  return SEXES.map((sex) => ({ value: sex, label: t(`catalog.sexes.${sex}`) }));
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSexOptions } from '@/components/catalog/catalog-options';
 import { Field } from '@/components/core/Field';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
 import { SwitchRow } from '@/components/core/SwitchRow';
@@ -7,8 +8,6 @@ import type { DiscoverFilters } from '@/stores/discover-filters-store';
 import type { Sex } from '@/types/api';
 import { BreedFilter } from './BreedFilter';
 import { LocationFilter } from './LocationFilter';
-
-const SEXES: Sex[] = ['rooster', 'hen', 'unknown'];
 
 interface FilterFieldsProps<Filters> {
   value: Filters;
@@ -22,7 +21,7 @@ export function FilterFields<Filters extends DiscoverFilters>({
 }: FilterFieldsProps<Filters>): ReactNode {
   const { t } = useTranslation();
   const updateFilters = (changes: DiscoverFilters): void => onChange({ ...value, ...changes });
-  const sexOptions = SEXES.map((sex) => ({ value: sex, label: t(`catalog.sexes.${sex}`) }));
+  const sexOptions = useSexOptions();
   return (
     <>
       <LocationFilter value={value} onChange={updateFilters} />

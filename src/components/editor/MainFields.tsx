@@ -2,21 +2,19 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSexOptions } from '@/components/catalog/catalog-options';
 import { Field } from '@/components/core/Field';
 import { FormTextField } from '@/components/core/FormTextField';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
 import { LIMITS } from '@/constants/limits';
-import type { Sex } from '@/types/api';
 import { BreedFields } from './BreedFields';
 import { ColorField } from './ColorField';
 import type { ChickenFieldProps } from './field-props';
 import { HatchDateField } from './HatchDateField';
 
-const SEXES: Sex[] = ['rooster', 'hen', 'unknown'];
-
 export function MainFields({ control }: ChickenFieldProps): ReactNode {
   const { t } = useTranslation();
-  const sexOptions = SEXES.map((sex) => ({ value: sex, label: t(`catalog.sexes.${sex}`) }));
+  const sexOptions = useSexOptions();
   return (
     <>
       <FormTextField

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { DraftController } from '@/hooks/chickens/useChickenDraft';
 import { useSaveChicken } from '@/hooks/chickens/useSaveChicken';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { requestConfirmation } from '@/stores/confirmation-store';
 import type { Chicken } from '@/types/api';
 import type { ChickenValues } from '@/utils/chicken-values';
+import { confirmDiscard } from '@/utils/confirmations';
 import { getErrorCodeMessage } from '@/utils/error-message';
 import { showSubmitError } from '@/utils/form-errors';
 import { navigateBack } from '@/utils/navigation';
@@ -66,13 +66,7 @@ export function useEditorActions(
   }
 
   async function confirmRestart(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDiscard())) return;
     discardDraft();
     onRestart({});
   }

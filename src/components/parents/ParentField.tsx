@@ -86,7 +86,12 @@ export function ParentField<Values extends SetParentsRequest, Output>(
         />
       )}
       <Sheet isOpen={picker.isOpen} onClose={picker.close} title={prompt} isFullHeight>
-        <ParentPicker sex={SEX_BY_ROLE[role]} childId={childId} ancestorDraft={ancestorDraft} onSelect={selectParent} />
+        <ParentPicker
+          sex={SEX_BY_ROLE[role]}
+          childId={childId}
+          ancestorDraft={ancestorDraft}
+          onSelect={selectParent}
+        />
       </Sheet>
     </>
   );

@@ -25,7 +25,8 @@ export function ParentPicker({ sex, childId, ancestorDraft, onSelect }: ParentPi
   const search = useSearchText();
   const candidates = useParentCandidates(sex, search.query, childId);
 
-  if (ancestorDraft.isFormOpen) return <NewAncestorForm sex={sex} draft={ancestorDraft} onCreated={onSelect} />;
+  if (ancestorDraft.isFormOpen)
+    return <NewAncestorForm sex={sex} draft={ancestorDraft} onCreated={onSelect} />;
   return (
     <NodeList
       search={search}

@@ -1,15 +1,15 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IdentifierField } from '@/components/auth/IdentifierField';
+import { useIdentifierSubmission } from '@/components/auth/useIdentifierSubmission';
 import { Button } from '@/components/core/Button';
 import { FormScreen } from '@/components/core/FormScreen';
 import { ScreenHeader } from '@/components/core/ScreenHeader';
 import { Text } from '@/components/core/Text';
 import { useRequestIdentifierCode } from '@/hooks/account/useChangeIdentifier';
 import { useIdentifier } from '@/hooks/account/useIdentifier';
-import { getErrorMessage } from '@/utils/error-message';
 
 export function IdentifierScreen(): ReactNode {
   const { t } = useTranslation();
@@ -17,18 +17,12 @@ export function IdentifierScreen(): ReactNode {
   const currentIdentifier = useIdentifier(method);
   const requestCode = useRequestIdentifierCode();
   const [text, setText] = useState('');
-  const [error, setError] = useState<string>();
-
-  function submitIdentifier(): void {
-    if (requestCode.isPending) return;
-    const identifier = text.trim();
-    if (!identifier) return setError(t(`auth.required.${method}`));
-    setError(undefined);
-    requestCode.mutate(identifier, {
-      onSuccess: () => router.push({ pathname: '/settings/verify', params: { identifier } }),
-      onError: (requestError) => setError(getErrorMessage(requestError)),
-    });
-  }
+  const { error, clearError, submitIdentifier } = useIdentifierSubmission({
+    method,
+    text,
+    requestCode,
+    verifyPath: '/settings/verify',
+  });
 
   return (
     <FormScreen
@@ -56,7 +50,7 @@ export function IdentifierScreen(): ReactNode {
         onSubmitEditing={submitIdentifier}
         onChangeText={(newText) => {
           setText(newText);
-          setError(undefined);
+          clearError();
         }}
       />
     </FormScreen>

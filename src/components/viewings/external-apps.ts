@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { getDevice } from '@/device/device';
 import { i18n } from '@/i18n/i18n';
-import { requestConfirmation } from '@/stores/confirmation-store';
 import type { Viewing } from '@/types/api';
+import { explainDeniedPermission } from '@/utils/confirmations';
 import { formatMapPin } from '@/utils/map-pin';
 import { showToast } from '@/utils/toast';
 
@@ -16,15 +16,6 @@ export async function openInMaps(viewing: Viewing): Promise<void> {
   }
 }
 
-async function explainCalendarPermission(): Promise<void> {
-  const isConfirmed = await requestConfirmation({
-    title: i18n.t('viewings.calendarDeniedTitle'),
-    message: i18n.t('viewings.calendarDeniedMessage'),
-    confirmLabel: i18n.t('common.openSettings'),
-  });
-  if (isConfirmed) await getDevice().openSystemSettings();
-}
-
 export async function addToCalendar(viewing: Viewing, otherUserName: string): Promise<void> {
   try {
     const result = await getDevice().calendar.addEvent({
@@ -35,7 +26,12 @@ export async function addToCalendar(viewing: Viewing, otherUserName: string): Pr
       notes: [viewing.note, formatMapPin(viewing)].filter(Boolean).join('\n'),
     });
     if (result === 'saved') showToast('success', i18n.t('viewings.calendarSaved'));
-    if (result === 'denied') await explainCalendarPermission();
+    if (result === 'denied') {
+      await explainDeniedPermission(
+        i18n.t('viewings.calendarDeniedTitle'),
+        i18n.t('viewings.calendarDeniedMessage'),
+      );
+    }
   } catch {
     showToast('error', i18n.t('viewings.calendarFailed'));
   }

@@ -15,6 +15,8 @@ export function updateCachedChicken(chickenId: string, fields: Partial<Chicken>)
 
   applyLiveUpdate([...queryKeys.chicken, chickenId], updateChicken);
   for (const [queryKey] of queryClient.getQueriesData({ queryKey: queryKeys.discover })) {
-    applyLiveUpdate<InfiniteData<ChickenPage>>(queryKey, (data) => mapPagedItems(data, (cards) => cards.map(updateChicken)));
+    applyLiveUpdate<InfiniteData<ChickenPage>>(queryKey, (data) =>
+      mapPagedItems(data, (cards) => cards.map(updateChicken)),
+    );
   }
 }

@@ -14,5 +14,8 @@ export function mapPagedItems<ListPage extends Page<unknown>>(
 
 /** Applies `update` to each cached page of the paged queries whose key starts with `queryKey`. */
 export function updatePagedItems<Item>(queryKey: QueryKey, update: ItemsUpdate<Item>): void {
-  queryClient.setQueriesData<InfiniteData<Page<Item>>>({ queryKey }, (data) => data && mapPagedItems(data, update));
+  queryClient.setQueriesData<InfiniteData<Page<Item>>>(
+    { queryKey },
+    (data) => data && mapPagedItems(data, update),
+  );
 }
