@@ -1,4 +1,4 @@
-import type { FileAdapter } from '@/device/files';
+import { type FileAdapter, MissingFileError } from '@/device/files';
 
 // Chromium exposes the origin's private file system as `filesystem:` URLs, which survive a reload and
 // which an image or a video can load, like a phone's `file:` URIs.
@@ -17,7 +17,8 @@ async function readBlob(uri: string): Promise<Blob> {
 
 export const browserFiles: FileAdapter = {
   async uploadFile({ url, fileUri, headers, onProgress, signal }) {
-    const body = await (await readBlob(fileUri)).arrayBuffer();
+    const blob = await readBlob(fileUri).catch(() => Promise.reject(new MissingFileError(fileUri)));
+    const body = await blob.arrayBuffer();
     return new Promise((resolve, reject) => {
       const request = new XMLHttpRequest();
       request.open('PUT', url);

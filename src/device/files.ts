@@ -7,8 +7,17 @@ export interface FileUpload {
   signal: AbortSignal;
 }
 
+export class MissingFileError extends Error {
+  constructor(fileUri: string) {
+    super(`${fileUri} does not exist`);
+  }
+}
+
 export interface FileAdapter {
-  /** Sends the file as the body of a PUT. Resolves for any HTTP status; rejects if aborted or disconnected. */
+  /**
+   * Sends the file as the body of a PUT. Resolves for any HTTP status. Rejects if aborted or disconnected,
+   * and with `MissingFileError` if `fileUri` does not exist.
+   */
   uploadFile(upload: FileUpload): Promise<{ status: number; body: string }>;
   /**
    * Copies a temporary file to storage that survives a restart, and returns the copy's file name.

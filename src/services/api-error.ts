@@ -1,3 +1,4 @@
+import { MissingFileError } from '@/device/files';
 import type { ErrorCode, ErrorResponse } from '@/types/api';
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
@@ -12,7 +13,7 @@ export class ApiError extends Error {
   readonly fieldNames: string[];
 
   constructor(
-    readonly code: ErrorCode | 'network_error' | 'timeout',
+    readonly code: ErrorCode | 'network_error' | 'timeout' | 'file_missing',
     details: ErrorDetails = {},
   ) {
     super(details.message ?? code);
@@ -34,6 +35,7 @@ export class ApiError extends Error {
 
   /** Whether the same request can succeed later. */
   get isRetryable(): boolean {
+    if (this.code === 'file_missing') return false;
     return !this.statusCode || this.statusCode >= 500 || RETRYABLE_CLIENT_STATUSES.includes(this.statusCode);
   }
 }
@@ -44,5 +46,7 @@ export function hasErrorCode(error: unknown, code: ApiError['code']): boolean {
 
 /** For a file transfer, whose native errors have no code. */
 export function toTransferError(error: unknown): ApiError {
-  return error instanceof ApiError ? error : new ApiError('network_error', { message: String(error) });
+  if (error instanceof ApiError) return error;
+  const code = error instanceof MissingFileError ? 'file_missing' : 'network_error';
+  return new ApiError(code, { message: String(error) });
 }

@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { MissingFileError } from '@/device/files';
 import { EntrySender } from '@/outbox/entry-sender';
 import { RealtimeConnection } from '@/services/socket';
 import { device, server, startTestSession } from '../support/environment';
@@ -74,4 +75,13 @@ it('uploads an image again once its upload has expired', async () => {
 
   expect(await sender.sendEntry(imageEntry)).toEqual({ message });
   expect(device.files.uploadFile).toHaveBeenCalledTimes(2);
+});
+
+it('reports a missing image file as not retryable', async () => {
+  device.files.uploadFile.mockRejectedValue(new MissingFileError('file:///stored/a.jpg'));
+
+  await expect(sender.sendEntry(imageEntry)).rejects.toMatchObject({
+    code: 'file_missing',
+    isRetryable: false,
+  });
 });

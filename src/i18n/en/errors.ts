@@ -3,6 +3,7 @@ import type { ApiError } from '@/services/api-error';
 const codes: Record<ApiError['code'], string> = {
   network_error: 'Can’t connect. Check your internet connection.',
   timeout: 'That took too long. Please try again.',
+  file_missing: 'This file is no longer on your phone. Choose it again.',
   validation_failed: 'Please check what you entered.',
   bad_request: 'That didn’t work. Please try again.',
   unauthorized: 'Please sign in again.',
