@@ -111,3 +111,19 @@ test('a name-only sire gets a name-only parent of its own', async ({ openApp }) 
 
   await expect(getButton(page, 'Sire’s dam: Mae Sai, Unverified')).toBeVisible();
 });
+
+test('a partly typed ancestor is kept when its sheet closes', async ({ openApp }) => {
+  const owner = await createUser();
+  const chicken = await createChicken(owner);
+  const page = await openApp(owner, `/chicken/${chicken.id}/parents`);
+  const sheet = page.getByRole('dialog');
+  await openField(page, 'Sire');
+  await getButton(page, 'Add by name only').click();
+  await getField(page, 'Name').fill('Khun Daeng');
+
+  await sheet.getByRole('button', { name: 'Close' }).click();
+  await sheet.waitFor({ state: 'detached' });
+  await openField(page, 'Sire');
+
+  await expect(getField(page, 'Name')).toHaveValue('Khun Daeng');
+});

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toPedigreeNode } from '@/components/pedigree/pedigree-nodes';
 import {
   buildAncestor,
@@ -72,19 +72,6 @@ describe('pedigree', () => {
 
     await waitFor(() => expect(screen.getAllByText('A chicken can’t be its own ancestor.')).toHaveLength(2));
     expect(screen.getByLabelText('Sire: Tawan')).toBeOnTheScreen();
-  });
-
-  it('keeps a partly typed ancestor when its sheet closes', async () => {
-    renderApp(`/chicken/${chicken.id}/parents`);
-    await pressButton('Sire: Thong Thae');
-    await pressButton('Add by name only');
-    await typeText('Name', 'Khun Dam');
-
-    fireEvent.press(within(screen.getByLabelText('Choose a sire')).getByRole('button', { name: 'Close' }));
-    await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
-    await pressButton('Sire: Thong Thae');
-
-    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Khun Dam');
   });
 
   it('renames an ancestor', async () => {

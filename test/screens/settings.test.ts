@@ -62,8 +62,6 @@ describe('avatar', () => {
   async function selectPhoto() {
     await pressButton('Choose from library');
     await pressButton('Use 1 photo');
-    // The photo is prepared asynchronously.
-    await screen.findByRole('button', { name: 'Change profile photo' });
   }
 
   beforeEach(async () => {

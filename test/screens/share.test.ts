@@ -46,7 +46,7 @@ describe('share sheet', () => {
     await pressButton('Turn off public link');
     await pressButton('Turn off');
 
-    await waitFor(() => expect(screen.queryByText('Share this chicken')).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Share' })).toBeNull());
     expect(server.getRequests('revokeShareLink')).toHaveLength(1);
   });
 
