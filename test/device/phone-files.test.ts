@@ -1,4 +1,5 @@
 import * as FileSystem from 'expo-file-system/legacy';
+import { MissingFileError } from '@/device/files';
 import { phoneFiles } from '@/device/phone/phone-files';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn((uri) => ({ exists: uri === 'file:///a.jpg' })) }));
@@ -54,7 +55,7 @@ it('rejects after an abort even if the native task never settles', async () => {
 it('rejects a missing file without starting a native task', async () => {
   FileSystem.createUploadTask.mockClear();
 
-  await expect(phoneFiles.uploadFile({ fileUri: 'file:///deleted.jpg' })).rejects.toThrow('does not exist');
+  await expect(phoneFiles.uploadFile({ fileUri: 'file:///deleted.jpg' })).rejects.toThrow(MissingFileError);
   expect(FileSystem.createUploadTask).not.toHaveBeenCalled();
 });
 

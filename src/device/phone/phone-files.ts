@@ -2,14 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 // Only the legacy API uploads with progress.
 import * as FileSystem from 'expo-file-system/legacy';
-import type { FileAdapter } from '../files';
+import { type FileAdapter, MissingFileError } from '../files';
 
 const STORED_FILES_DIRECTORY = `${FileSystem.documentDirectory}unsent-media/`;
 
 export const phoneFiles: FileAdapter = {
   async uploadFile({ url, fileUri, headers, onProgress, signal }) {
     // iOS crashes on a missing file, such as that of a message deleted while its upload URL was requested.
-    if (!new File(fileUri).exists) throw new Error(`${fileUri} does not exist`);
+    if (!new File(fileUri).exists) throw new MissingFileError(fileUri);
 
     const task = FileSystem.createUploadTask(
       url,
