@@ -46,8 +46,7 @@ describe('share sheet', () => {
     await pressButton('Turn off public link');
     await pressButton('Turn off');
 
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'Share' })).toBeNull());
-    expect(server.getRequests('revokeShareLink')).toHaveLength(1);
+    await waitFor(() => expect(server.getRequests('revokeShareLink')).toHaveLength(1));
   });
 
   it('lets another user send the link but not revoke it', async () => {

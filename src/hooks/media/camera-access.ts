@@ -6,6 +6,9 @@ import { explainDeniedPermission } from '@/utils/confirmations';
 export async function requestCameraAccess(): Promise<boolean> {
   if (await getDevice().media.requestPermission('camera')) return true;
 
-  await explainDeniedPermission(i18n.t('mediaPicker.cameraDeniedTitle'), i18n.t('mediaPicker.cameraDeniedMessage'));
+  await explainDeniedPermission(
+    i18n.t('mediaPicker.cameraDeniedTitle'),
+    i18n.t('mediaPicker.cameraDeniedMessage'),
+  );
   return false;
 }
