@@ -4,7 +4,7 @@ import { device, server } from '../support/environment';
 import { FakeChat } from '../support/fake-chat';
 import { failWith } from '../support/fake-server';
 import { buildChicken, buildMatch, buildMessage, buildPage, buildUser } from '../support/fixtures';
-import { renderApp, waitForSocket } from '../support/render-app';
+import { pressButton, renderApp, waitForSocket } from '../support/render-app';
 
 function buildConversation(overrides = {}) {
   const match = buildMatch();
