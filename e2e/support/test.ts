@@ -3,7 +3,7 @@ import { PREVIEW_URL } from './addresses';
 
 const SAFE_AREA_INSETS = { top: 32, bottom: 20 };
 
-function buildStorageState(user) {
+export function buildStorageState(user) {
   const session = { ...user.tokens, accessTokenReceivedAt: Date.now() };
   const localStorage = [{ name: 'session', value: JSON.stringify({ state: { session }, version: 1 }) }];
   return { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] };
