@@ -102,7 +102,7 @@ test('a chat that was never opened works offline, and its queue survives a cold 
   const { userA, userB, match } = await createMatchedUsers();
   await sendTexts(userB, match, ['Is she laying?', 'Send a photo']);
   const page = await openApp(userA, '/matches');
-  await page.waitForFunction(() => localStorage.getItem('query-cache')?.includes('Is she laying?'));
+  await page.waitForFunction(() => localStorage.getItem('message-cache')?.includes('Is she laying?'));
   const restoreNetwork = await restartOffline(page);
 
   await getText(page, userB.displayName).click();

@@ -129,9 +129,11 @@ describe('a chat on the second page', () => {
   });
 
   it('is stored for offline use with its messages', async () => {
-    const readCache = () => device.cacheStorage.getItem('query-cache');
+    const readCache = (key) => device.cacheStorage.getItem(key);
 
-    await waitFor(async () => expect(await readCache()).toContain(chat.messages[0].id));
-    expect(await readCache()).toContain(chat.match.otherChicken.id);
+    await waitFor(async () => {
+      expect(await readCache('message-cache')).toContain(chat.messages[0].id);
+      expect(await readCache('match-cache')).toContain(chat.match.otherChicken.id);
+    });
   });
 });

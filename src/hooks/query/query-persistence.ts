@@ -1,20 +1,24 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
+import type { DehydratedState, InfiniteData, Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { getDevice } from '@/device/device';
 import { queryClient } from './query-client';
+import { queryKeys } from './query-keys';
 
 /** The cache is a copy of server data. Raise the version when a cached shape changes, which discards it. */
 const CACHE_VERSION = '1';
+/** Matches and messages can reach megabytes. Stored apart, they are serialized only when they change. */
+const STORAGE_KEYS = ['query-cache', 'match-cache', 'message-cache'] as const;
 
 /** Query options that keep the data for offline use. */
 export const PERSIST_ALL = { gcTime: Infinity, meta: { persist: 'all' } } as const;
 export const PERSIST_FIRST_PAGE = { gcTime: Infinity, meta: { persist: 'firstPage' } } as const;
 
+type StorageKey = (typeof STORAGE_KEYS)[number];
 type DehydratedQuery = DehydratedState['queries'][number];
 
 function getPersistedData({ meta, state }: DehydratedQuery): unknown {
@@ -38,25 +42,40 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-/** Loads the offline cache and keeps it up to date until the returned function is called. */
-export async function startQueryPersistence(): Promise<() => void> {
+function getStorageKey({ queryKey: [root] }: Query): StorageKey {
+  if (root === queryKeys.matches[0]) return 'match-cache';
+  return root === queryKeys.messages[0] ? 'message-cache' : 'query-cache';
+}
+
+function isDataChange(event: QueryCacheNotifyEvent): boolean {
+  return event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+}
+
+async function startPersister(storageKey: StorageKey): Promise<() => void> {
   const persister = createAsyncStoragePersister({
     storage: getDevice().cacheStorage,
-    key: 'query-cache',
+    key: storageKey,
     serialize: serializeCache,
   });
   const options = { queryClient, persister, buster: CACHE_VERSION };
+  const shouldDehydrateQuery = (query: Query): boolean =>
+    query.meta?.persist !== undefined && query.state.data !== undefined && getStorageKey(query) === storageKey;
 
   await persistQueryClientRestore({
     ...options,
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-  }).catch((error: unknown) => console.warn('The offline cache was unreadable and was discarded', error));
+  }).catch((error: unknown) => console.warn(`Offline cache ${storageKey} was unreadable and was discarded`, error));
 
-  return persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: (query) => query.meta?.persist !== undefined && query.state.data !== undefined,
-    },
+  // persistQueryClientSubscribe would also save at each fetch and invalidation of any query.
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (!isDataChange(event) || !shouldDehydrateQuery(event.query)) return;
+    void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
   });
+}
+
+/** Loads the offline cache and keeps it up to date until the returned function is called. */
+export async function startQueryPersistence(): Promise<() => void> {
+  const stopFunctions = await Promise.all(STORAGE_KEYS.map(startPersister));
+  return () => stopFunctions.forEach((stopPersister) => stopPersister());
 }
