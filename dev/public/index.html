@@ -24,6 +24,11 @@
   div:has(> div > [aria-label='Bottom Sheet']) {
     overflow: clip !important;
   }
+  /* A phone keeps the layout of a covered screen. Without one, its list renders and loads every row. */
+  [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+  }
   input,
   textarea {
     min-width: 0;
