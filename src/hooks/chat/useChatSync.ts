@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { Match } from '@/types/api';
 import { useMatchList } from '../matches/useMatchList';
 import { usePagedItems } from '../query/usePagedQuery';
@@ -14,7 +14,10 @@ export function useChatSync(): void {
   const conversations = useMatchList('conversation');
   const matches = usePagedItems(conversations);
   const reportedSequences = useRef(new Map<string, number>());
-  usePrefetchPages(conversations);
+  const pageCount = conversations.data?.pages.length ?? 0;
+  const [syncedPageCount, setSyncedPageCount] = useState(0);
+  // The next page waits for the loaded chats, which leaves most of a weak network to the screens.
+  usePrefetchPages(conversations, syncedPageCount + 1);
   // New matches open offline too, even if the Matches tab was never shown.
   useMatchList('new');
 
@@ -41,6 +44,7 @@ export function useChatSync(): void {
         if (isSynced) reportDelivery(match);
         else failedMatches.push(match);
       }
+      setSyncedPageCount(pageCount);
       if (failedMatches.length > 0)
         retryTimer = setTimeout(() => syncChats(failedMatches), SYNC_RETRY_DELAY_MS);
     }
@@ -51,5 +55,5 @@ export function useChatSync(): void {
       isCancelled = true;
       clearTimeout(retryTimer);
     };
-  }, [connection, isConnected, matches]);
+  }, [connection, isConnected, matches, pageCount]);
 }
