@@ -2,8 +2,11 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { getMyChickens } from '@/services/chickens-service';
 import type { OwnChickenPage, Sex } from '@/types/api';
 import { queryKeys } from '../query/query-keys';
-import { PERSIST_ALL } from '../query/query-persistence';
+import { getPersistOptions } from '../query/query-persistence';
 import { type PagedQuery, type PagedQueryOptions, usePagedQuery } from '../query/usePagedQuery';
+
+/** These pages load without scrolling and stay on the phone, so that they can be searched offline. */
+export const OFFLINE_PAGE_COUNT = 5;
 
 interface MyChickensFilters {
   query?: string;
@@ -19,7 +22,7 @@ export function getMyChickensOptions({
   return {
     queryKey: [...queryKeys.myChickens, filters],
     getPage: (cursor) => getMyChickens({ ...filters, cursor }),
-    ...(isFiltered ? { placeholderData: keepPreviousData } : PERSIST_ALL),
+    ...(isFiltered ? { placeholderData: keepPreviousData } : getPersistOptions(OFFLINE_PAGE_COUNT)),
   };
 }
 

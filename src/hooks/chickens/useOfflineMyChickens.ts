@@ -7,10 +7,7 @@ import { mapPagedItems } from '../query/paged-cache';
 import { type PagedQuery, usePagedItems, usePagedQuery } from '../query/usePagedQuery';
 import { usePrefetchPages } from '../query/usePrefetchPages';
 import { useDebouncedValue } from '../useDebouncedValue';
-import { getMyChickensOptions, useMyChickens } from './useMyChickens';
-
-/** These pages load without scrolling, so that they can be searched offline. */
-const PREFETCHED_PAGE_COUNT = 5;
+import { getMyChickensOptions, OFFLINE_PAGE_COUNT, useMyChickens } from './useMyChickens';
 
 /** Like `useMyChickens`, but filters the cached chickens and asks the server only if they are incomplete. */
 export function useOfflineMyChickens(query: string, sex: Sex | undefined): PagedQuery<OwnChickenPage> {
@@ -25,7 +22,7 @@ export function useOfflineMyChickens(query: string, sex: Sex | undefined): Paged
   const cachedResult = usePagedQuery({ ...getMyChickensOptions(), select: filterPages });
   const hasCachedMatches = usePagedItems(cachedResult).length > 0;
 
-  usePrefetchPages(cachedResult, PREFETCHED_PAGE_COUNT);
+  usePrefetchPages(cachedResult, OFFLINE_PAGE_COUNT);
 
   const debouncedQuery = useDebouncedValue(query);
   const needsServer = useIsOnline() && cachedResult.hasNextPage;

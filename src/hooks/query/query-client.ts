@@ -5,7 +5,8 @@ import { queryKeys } from './query-keys';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { persist?: 'all' | 'firstPage' };
+    /** `persistedPageCount` limits a persisted paged query to its first pages. */
+    queryMeta: { isPersisted?: boolean; persistedPageCount?: number };
     /** A failed mutation shows a toast unless its caller shows the error. */
     mutationMeta: { isErrorShownByCaller?: boolean };
   }

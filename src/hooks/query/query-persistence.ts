@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData, Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
+import type { DehydratedState, InfiniteData, Query, QueryCacheNotifyEvent, QueryMeta } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -10,21 +10,26 @@ import { queryClient } from './query-client';
 import { queryKeys } from './query-keys';
 
 /** The cache is a copy of server data. Raise the version when a cached shape changes, which discards it. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 /** Matches and messages can reach megabytes. Stored apart, they are serialized only when they change. */
 const STORAGE_KEYS = ['query-cache', 'match-cache', 'message-cache'] as const;
 
 /** Query options that keep the data for offline use. */
-export const PERSIST_ALL = { gcTime: Infinity, meta: { persist: 'all' } } as const;
-export const PERSIST_FIRST_PAGE = { gcTime: Infinity, meta: { persist: 'firstPage' } } as const;
+export const PERSIST_ALL = { gcTime: Infinity, meta: { isPersisted: true } } as const;
+export const PERSIST_FIRST_PAGE = getPersistOptions(1);
+
+export function getPersistOptions(persistedPageCount: number): { gcTime: number; meta: QueryMeta } {
+  return { ...PERSIST_ALL, meta: { isPersisted: true, persistedPageCount } };
+}
 
 type StorageKey = (typeof STORAGE_KEYS)[number];
 type DehydratedQuery = DehydratedState['queries'][number];
 
 function getPersistedData({ meta, state }: DehydratedQuery): unknown {
-  if (meta?.persist !== 'firstPage') return state.data;
+  const pageCount = meta?.persistedPageCount;
+  if (!pageCount) return state.data;
   const { pages, pageParams } = state.data as InfiniteData<unknown>;
-  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+  return { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
 }
 
 /** Stores each query as a stale success, so that after a restart it shows at once and is refetched. */
@@ -59,7 +64,7 @@ async function startPersister(storageKey: StorageKey): Promise<() => void> {
   });
   const options = { queryClient, persister, buster: CACHE_VERSION };
   const shouldDehydrateQuery = (query: Query): boolean =>
-    query.meta?.persist !== undefined && query.state.data !== undefined && getStorageKey(query) === storageKey;
+    query.meta?.isPersisted === true && query.state.data !== undefined && getStorageKey(query) === storageKey;
 
   await persistQueryClientRestore({
     ...options,
