@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { queryClient } from '@/hooks/query/query-client';
+import { queryKeys } from '@/hooks/query/query-keys';
 import { server } from '../support/environment';
 import { buildChicken, buildPage } from '../support/fixtures';
 import { pressButton, renderApp, setOnline, typeText } from '../support/render-app';
@@ -64,4 +66,20 @@ it('searches on the server when more chickens exist than are cached', async () =
   await typeText('Search', 'ทอง');
 
   expect(await screen.findByText(rooster.name)).toBeOnTheScreen();
+});
+
+it.each([
+  { elapsedMs: 14_000, expectedFetchCount: 0 },
+  { elapsedMs: 15_000, expectedFetchCount: 1 },
+])('starts $expectedFetchCount refetches of two pages on focus after $elapsedMs ms', async ({ elapsedMs, expectedFetchCount }) => {
+  const startTime = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(startTime);
+  await renderTwoPages();
+  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  clock.mockReturnValue(startTime + elapsedMs);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'My Chickens' }));
+
+  clock.mockRestore();
+  expect(queryClient.isFetching({ queryKey: queryKeys.myChickens })).toBe(expectedFetchCount);
 });
