@@ -38,6 +38,8 @@ export function NewMatches({ query }: { query: PagedQuery<MatchPage> }): ReactNo
         data={matches}
         keyExtractor={(match) => match.id}
         renderItem={({ item }) => <NewMatch match={item} />}
+        initialNumToRender={5}
+        windowSize={3}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ paddingHorizontal: 17, gap: 6 }}
         onEndReached={() => {
