@@ -52,6 +52,16 @@ describe('swiping', () => {
     expect(selectionAsync).toHaveBeenCalledTimes(1);
   });
 
+  it('shows the next card while the swipe has no response', async () => {
+    await renderCards([first, second]);
+    server.handleRequest('saveSwipe', () => new Promise(() => {}));
+
+    await pressButton('Like');
+
+    await waitForTopCard(second);
+    await waitFor(() => expect(getSentSwipes()).toEqual([[first.id, 'like']]));
+  });
+
   it('renders nothing during a drag', async () => {
     await renderCards([first, second]);
     // Every Text and Icon calls this hook when it renders.
