@@ -102,7 +102,10 @@ test('a chat that was never opened works offline, and its queue survives a cold 
   const { userA, userB, match } = await createMatchedUsers();
   await sendTexts(userB, match, ['Is she laying?', 'Send a photo']);
   const page = await openApp(userA, '/matches');
-  await page.waitForFunction(() => localStorage.getItem('message-cache')?.includes('Is she laying?'));
+  const readStorage = (key) => () => page.evaluate((name) => localStorage.getItem(name) ?? '', key);
+  await expect.poll(readStorage('query-cache')).toContain(userA.identifier);
+  await expect.poll(readStorage('match-cache')).toContain(match.id);
+  await expect.poll(readStorage(`message-cache-${match.id[0]}`)).toContain('Is she laying?');
   const restoreNetwork = await restartOffline(page);
 
   await getText(page, userB.displayName).click();

@@ -4,6 +4,9 @@ import { queryKeys } from '@/hooks/query/query-keys';
 import { getPersistOptions, PERSIST_ALL, startQueryPersistence } from '@/hooks/query/query-persistence';
 import { device } from '../support/environment';
 
+const [firstChatKey, secondChatKey] = ['0a', 'fb'].map((matchId) => [...queryKeys.messages, matchId]);
+const PARTITIONED_KEYS = [queryKeys.account, queryKeys.matches, firstChatKey, secondChatKey].map((queryKey) => ({ queryKey }));
+
 let stopPersistence;
 let setItem;
 
@@ -29,16 +32,16 @@ async function restartPersistence() {
   stopPersistence = await startQueryPersistence();
 }
 
-it.each(['account', 'matches', 'messages'])('restores the query %s after a restart', async (name) => {
-  await saveQuery(queryKeys[name], 'data');
+it.each(PARTITIONED_KEYS)('restores the query $queryKey after a restart', async ({ queryKey }) => {
+  await saveQuery(queryKey, 'data');
 
   await restartPersistence();
 
-  expect(queryClient.getQueryData(queryKeys[name])).toBe('data');
+  expect(queryClient.getQueryData(queryKey)).toBe('data');
 });
 
-it.each(['account', 'matches', 'messages'])('does not restore the removed query %s', async (name) => {
-  await saveQuery(queryKeys[name], 'data');
+it.each(PARTITIONED_KEYS)('does not restore the removed query $queryKey', async ({ queryKey }) => {
+  await saveQuery(queryKey, 'data');
   await restartPersistence();
 
   queryClient.removeQueries();
@@ -56,12 +59,13 @@ it('restores at most persistedPageCount pages', async () => {
   expect(queryClient.getQueryData(queryKeys.myChickens)).toEqual({ pages: [1, 2], pageParams: ['a', 'b'] });
 });
 
-it('does not write the messages for an invalidation or for the change of another query', async () => {
-  await saveQuery(queryKeys.messages, 'data');
+it('does not write a chat for an invalidation, unchanged data or a change to another chat', async () => {
+  await saveQuery(firstChatKey, 'data');
   await restartPersistence();
 
   invalidateQueries(queryKeys.messages);
-  await saveQuery(queryKeys.account, 'data');
+  queryClient.setQueryData(firstChatKey, 'data');
+  await saveQuery(secondChatKey, 'data');
 
-  expect(setItem.mock.calls.map(([key]) => key)).toEqual(['query-cache']);
+  expect(setItem.mock.calls.map(([key]) => key)).toEqual(['message-cache-f']);
 });

@@ -132,7 +132,7 @@ describe('a chat on the second page', () => {
     const readCache = (key) => device.cacheStorage.getItem(key);
 
     await waitFor(async () => {
-      expect(await readCache('message-cache')).toContain(chat.messages[0].id);
+      expect(await readCache(`message-cache-${chat.match.id[0]}`)).toContain(chat.messages[0].id);
       expect(await readCache('match-cache')).toContain(chat.match.otherChicken.id);
     });
   });

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData, Query, QueryCacheNotifyEvent, QueryMeta } from '@tanstack/react-query';
+import type { DehydratedState, InfiniteData, Query, QueryMeta } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -11,8 +11,11 @@ import { queryKeys } from './query-keys';
 
 /** The cache is a copy of server data. Raise the version when a cached shape changes, which discards it. */
 const CACHE_VERSION = '2';
-/** Matches and messages can reach megabytes. Stored apart, they are serialized only when they change. */
-const STORAGE_KEYS = ['query-cache', 'match-cache', 'message-cache'] as const;
+/**
+ * The cache can reach megabytes, so it is split, and a change serializes only its own part.
+ * Messages are partitioned by the first hexadecimal digit of the match id.
+ */
+const STORAGE_KEYS = ['query-cache', 'match-cache', ...Array.from('0123456789abcdef', (digit) => `message-cache-${digit}`)];
 
 /** Query options that keep the data for offline use. */
 export const PERSIST_ALL = { gcTime: Infinity, meta: { isPersisted: true } } as const;
@@ -22,7 +25,6 @@ export function getPersistOptions(persistedPageCount: number): { gcTime: number;
   return { ...PERSIST_ALL, meta: { isPersisted: true, persistedPageCount } };
 }
 
-type StorageKey = (typeof STORAGE_KEYS)[number];
 type DehydratedQuery = DehydratedState['queries'][number];
 
 function getPersistedData({ meta, state }: DehydratedQuery): unknown {
@@ -47,16 +49,12 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-function getStorageKey({ queryKey: [root] }: Query): StorageKey {
+function getStorageKey({ queryKey: [root, matchId] }: Query): string {
   if (root === queryKeys.matches[0]) return 'match-cache';
-  return root === queryKeys.messages[0] ? 'message-cache' : 'query-cache';
+  return root === queryKeys.messages[0] ? `message-cache-${String(matchId).charAt(0)}` : 'query-cache';
 }
 
-function isDataChange(event: QueryCacheNotifyEvent): boolean {
-  return event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
-}
-
-async function startPersister(storageKey: StorageKey): Promise<() => void> {
+async function startPersister(storageKey: string): Promise<() => void> {
   const persister = createAsyncStoragePersister({
     storage: getDevice().cacheStorage,
     key: storageKey,
@@ -73,8 +71,12 @@ async function startPersister(storageKey: StorageKey): Promise<() => void> {
   }).catch((error: unknown) => console.warn(`Offline cache ${storageKey} was unreadable and was discarded`, error));
 
   // persistQueryClientSubscribe would also save at each fetch and invalidation of any query.
-  return queryClient.getQueryCache().subscribe((event) => {
-    if (!isDataChange(event) || !shouldDehydrateQuery(event.query)) return;
+  const queryCache = queryClient.getQueryCache();
+  const savedData = new WeakMap(queryCache.getAll().map((query) => [query, query.state.data]));
+  return queryCache.subscribe(({ type, query }) => {
+    if (!shouldDehydrateQuery(query)) return;
+    if (type !== 'removed' && query.state.data === savedData.get(query)) return;
+    savedData.set(query, query.state.data);
     void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
   });
 }
