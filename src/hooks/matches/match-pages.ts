@@ -7,7 +7,7 @@ import type { MatchKind } from './match-updates';
 
 const LATER_PAGE_MAX_AGE_MS = 60 * 60_000;
 
-/** `fetchedAt` is in epoch milliseconds. */
+/** `fetchedAt` is in epoch milliseconds, and 0 for the first page, so that an unchanged refetch is equal. */
 type CachedMatchPage = MatchPage & { fetchedAt: number };
 
 /**
@@ -18,5 +18,5 @@ export async function loadMatchPage(kind: MatchKind, cursor: string | undefined)
   const list = queryClient.getQueryData<InfiniteData<CachedMatchPage>>(getMatchListKey(kind));
   const cachedPage = cursor && list?.pages[list.pageParams.indexOf(cursor)];
   if (cachedPage && Date.now() - cachedPage.fetchedAt < LATER_PAGE_MAX_AGE_MS) return cachedPage;
-  return { ...(await getMatchPage({ kind, cursor })), fetchedAt: Date.now() };
+  return { ...(await getMatchPage({ kind, cursor })), fetchedAt: cursor ? Date.now() : 0 };
 }
