@@ -65,7 +65,9 @@ export async function captureLoadingAndError({ t, captureScreen }, page, apiPath
     (url) => url.origin === API_URL && url.pathname === apiPath,
     (route) => failure.then(() => route.abort()),
   );
-  await page.addInitScript(() => { for (const key of Object.keys(localStorage)) if (key.includes('-cache')) localStorage.removeItem(key); });
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) if (key.includes('-cache')) localStorage.removeItem(key);
+  });
   await page.reload();
   await startRequest?.();
 

@@ -19,7 +19,9 @@ async function runUntilSignal(): Promise<void> {
   try {
     const app = await startDevServer(settings, new FakeSenders());
     // The screens benchmark parses this line.
-    console.log(`Started with database ${settings.DATABASE_URL}, media directory ${settings.MEDIA_DIRECTORY}`);
+    console.log(
+      `Started with database ${settings.DATABASE_URL}, media directory ${settings.MEDIA_DIRECTORY}`,
+    );
     await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
     await app.close();
   } finally {

@@ -5,7 +5,9 @@ import { getPersistOptions, PERSIST_ALL, startQueryPersistence } from '@/hooks/q
 import { device } from '../support/environment';
 
 const [firstChatKey, secondChatKey] = ['0a', 'fb'].map((matchId) => [...queryKeys.messages, matchId]);
-const PARTITIONED_KEYS = [queryKeys.account, queryKeys.matches, firstChatKey, secondChatKey].map((queryKey) => ({ queryKey }));
+const PARTITIONED_KEYS = [queryKeys.account, queryKeys.matches, firstChatKey, secondChatKey].map(
+  (queryKey) => ({ queryKey }),
+);
 
 let stopPersistence;
 let setItem;
@@ -52,7 +54,11 @@ it.each(PARTITIONED_KEYS)('does not restore the removed query $queryKey', async 
 });
 
 it('restores at most persistedPageCount pages', async () => {
-  await saveQuery(queryKeys.myChickens, { pages: [1, 2, 3], pageParams: ['a', 'b', 'c'] }, getPersistOptions(2));
+  await saveQuery(
+    queryKeys.myChickens,
+    { pages: [1, 2, 3], pageParams: ['a', 'b', 'c'] },
+    getPersistOptions(2),
+  );
 
   await restartPersistence();
 

@@ -71,15 +71,18 @@ it('searches on the server when more chickens exist than are cached', async () =
 it.each([
   { elapsedMs: 14_000, expectedFetchCount: 0 },
   { elapsedMs: 15_000, expectedFetchCount: 1 },
-])('starts $expectedFetchCount refetches of two pages on focus after $elapsedMs ms', async ({ elapsedMs, expectedFetchCount }) => {
-  const startTime = Date.now();
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(startTime);
-  await renderTwoPages();
-  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
-  clock.mockReturnValue(startTime + elapsedMs);
+])(
+  'starts $expectedFetchCount refetches of two pages on focus after $elapsedMs ms',
+  async ({ elapsedMs, expectedFetchCount }) => {
+    const startTime = Date.now();
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(startTime);
+    await renderTwoPages();
+    fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+    clock.mockReturnValue(startTime + elapsedMs);
 
-  fireEvent.press(screen.getByRole('tab', { name: 'My Chickens' }));
+    fireEvent.press(screen.getByRole('tab', { name: 'My Chickens' }));
 
-  clock.mockRestore();
-  expect(queryClient.isFetching({ queryKey: queryKeys.myChickens })).toBe(expectedFetchCount);
-});
+    clock.mockRestore();
+    expect(queryClient.isFetching({ queryKey: queryKeys.myChickens })).toBe(expectedFetchCount);
+  },
+);

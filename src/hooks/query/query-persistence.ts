@@ -15,7 +15,11 @@ const CACHE_VERSION = '2';
  * The cache can reach megabytes, so it is split, and a change serializes only its own part.
  * Messages are partitioned by the first hexadecimal digit of the match id.
  */
-const STORAGE_KEYS = ['query-cache', 'match-cache', ...Array.from('0123456789abcdef', (digit) => `message-cache-${digit}`)];
+const STORAGE_KEYS = [
+  'query-cache',
+  'match-cache',
+  ...Array.from('0123456789abcdef', (digit) => `message-cache-${digit}`),
+];
 
 /** Query options that keep the data for offline use. */
 export const PERSIST_ALL = { gcTime: Infinity, meta: { isPersisted: true } } as const;
@@ -68,7 +72,9 @@ async function startPersister(storageKey: string): Promise<() => void> {
     ...options,
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-  }).catch((error: unknown) => console.warn(`Offline cache ${storageKey} was unreadable and was discarded`, error));
+  }).catch((error: unknown) =>
+    console.warn(`Offline cache ${storageKey} was unreadable and was discarded`, error),
+  );
 
   // persistQueryClientSubscribe would also save at each fetch and invalidation of any query.
   const queryCache = queryClient.getQueryCache();
