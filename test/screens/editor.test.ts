@@ -145,7 +145,7 @@ it('deletes a chicken after a confirmation and opens My Chickens', async () => {
 it('keeps the breed, the color and the hatch date for the next chicken', async () => {
   renderApp('/chicken/new');
   await fillIndividualFields();
-  await pressButton('Breed: Choose');
+  await pressButton('Breed: Choose a breed');
   await typeText('Search', 'Serama');
   await selectOption('Other');
   await typeText('Breed name', 'Serama');
