@@ -20,6 +20,7 @@ export const LIGHT_COLORS = {
   henTint: '#FFE4E6',
   /** Text and icons on a photo or on the brand gradient. */
   onPhoto: '#FFFFFF',
+  successOnPhoto: '#6EE7A0',
   /** The dark panel behind text on a photo. */
   photoPanel: '#1A1412',
   /** Coral on an `onPhoto` background, which stays white in the dark theme. */
@@ -50,6 +51,7 @@ export const DARK_COLORS: ThemeColors = {
   hen: '#FDA4AF',
   henTint: '#421B24',
   onPhoto: LIGHT_COLORS.onPhoto,
+  successOnPhoto: LIGHT_COLORS.successOnPhoto,
   photoPanel: '#241E1C',
   brand: LIGHT_COLORS.brand,
 };

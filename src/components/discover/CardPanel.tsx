@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getTraits } from '@/components/chicken/chicken-traits';
-import { OpenForBreedingBadge } from '@/components/chicken/OpenForBreedingBadge';
 import { SexBadge } from '@/components/chicken/SexBadge';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
@@ -16,6 +17,7 @@ import type { Chicken } from '@/types/api';
 import { hasLongName } from '@/utils/chicken-format';
 
 export function CardPanel({ chicken, onPress }: { chicken: Chicken; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
   const { photoPanel } = useThemeColors();
   const { getBreedName } = useCatalog();
   const isCompact = useIsShortWindow();
@@ -47,7 +49,7 @@ export function CardPanel({ chicken, onPress }: { chicken: Chicken; onPress: () 
           <Text variant={isCompact ? 'small' : 'body'} color="onPhoto" numberOfLines={1} className="shrink">
             {getBreedName(chicken)}
           </Text>
-          {chicken.isOpenForBreeding && <OpenForBreedingBadge />}
+          {chicken.isOpenForBreeding && <View className="flex-row items-center gap-1"><Icon icon={HeartHandshake} color="successOnPhoto" size={15} /><Text variant="captionStrong" color="successOnPhoto" maxFontSizeMultiplier={1.2}>{t('catalog.openForBreeding')}</Text></View>}
         </View>
         <View className="mt-1.5 flex-row gap-1.5">
           {getTraits(chicken).map(({ name, icon, text }) => (
