@@ -49,7 +49,14 @@ export function CardPanel({ chicken, onPress }: { chicken: Chicken; onPress: () 
           <Text variant={isCompact ? 'small' : 'body'} color="onPhoto" numberOfLines={1} className="shrink">
             {getBreedName(chicken)}
           </Text>
-          {chicken.isOpenForBreeding && <View className="flex-row items-center gap-1"><Icon icon={HeartHandshake} color="successOnPhoto" size={15} /><Text variant="captionStrong" color="successOnPhoto" maxFontSizeMultiplier={1.2}>{t('catalog.openForBreeding')}</Text></View>}
+          {chicken.isOpenForBreeding && (
+            <View className="flex-row items-center gap-1">
+              <Icon icon={HeartHandshake} color="successOnPhoto" size={15} />
+              <Text variant="captionStrong" color="successOnPhoto" maxFontSizeMultiplier={1.2}>
+                {t('catalog.openForBreeding')}
+              </Text>
+            </View>
+          )}
         </View>
         <View className="mt-1.5 flex-row gap-1.5">
           {getTraits(chicken).map(({ name, icon, text }) => (
