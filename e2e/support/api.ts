@@ -23,7 +23,7 @@ export async function callApi(method, path, body?, accessToken?) {
 export const generateEmail = () => `${randomUUID()}@example.com`;
 
 /** Tests share one database, so a name that a test looks for has to be unique. */
-export const generateName = (prefix) => `${prefix} ${randomUUID().slice(0, 6)}`;
+const generateName = (prefix) => `${prefix} ${randomUUID().slice(0, 6)}`;
 
 export async function getLatestCode(identifier) {
   return (await callApi('GET', `/dev/code?${new URLSearchParams({ identifier })}`)).code;
