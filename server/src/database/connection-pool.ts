@@ -19,7 +19,7 @@ function createSocket(timeoutMs: number): Socket {
  * The options of every pool of a running instance. A connection without traffic for `DATABASE_TIMEOUT_MS` is
  * destroyed, so a LISTEN connection needs traffic every `getHeartbeatIntervalMs`.
  */
-export function buildPoolConfig(settings: Settings): pg.PoolConfig {
+export function buildPoolConfig(settings: Settings, additionalOptions = ''): pg.PoolConfig {
   const timeoutMs = settings.DATABASE_TIMEOUT_MS;
   return {
     connectionString: settings.DATABASE_URL,
@@ -30,7 +30,7 @@ export function buildPoolConfig(settings: Settings): pg.PoolConfig {
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
     // Every query here is short. Starting parallel workers or compiling a plan takes longer than running it.
-    options: '-c max_parallel_workers_per_gather=0 -c jit=off',
+    options: `-c max_parallel_workers_per_gather=0 -c jit=off ${additionalOptions}`,
     // A client without an error listener crashes the process. Its queries receive the same error.
     onConnect: (client) => void client.on('error', noop),
   };

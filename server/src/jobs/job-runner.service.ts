@@ -30,7 +30,8 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
 
   constructor(@Inject(SETTINGS) private readonly settings: Settings) {
     this.pool = new pg.Pool({
-      ...buildPoolConfig(settings),
+      // A message's commit would queue behind this pool's WAL flushes. A lost lock or completion only repeats a job.
+      ...buildPoolConfig(settings, '-c synchronous_commit=off'),
       max: WORKER_CONCURRENCY + 1,
       application_name: 'kaingam-jobs',
     });

@@ -7,6 +7,7 @@ import type pg from 'pg';
 
 export const WORKER_CONCURRENCY = 4;
 const POLL_INTERVAL_MS = 500;
+const COMPLETION_BATCH_DELAY_MS = 50;
 
 interface WorkerOptions {
   pool: pg.Pool;
@@ -48,7 +49,7 @@ export async function startWorker(options: WorkerOptions): Promise<Runner> {
     crontab: options.crontabLines.join('\n'),
     events,
     // Without batching, a failure to store a job's result is an unhandled rejection. With it, the worker stops.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    preset: { worker: { completeJobBatchDelay: COMPLETION_BATCH_DELAY_MS, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(() => (level: string, message: string) => {
       if (level === 'error') options.logger.error(message);
     }),
