@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { memoize, uniq } from 'es-toolkit';
 import type pg from 'pg';
-import { type EntityManager, type ObjectLiteral, QueryFailedError, type SelectQueryBuilder } from 'typeorm';
+import { type EntityManager, type ObjectLiteral, QueryFailedError } from 'typeorm';
 
 export interface PreparedStatement {
   name: string;
@@ -44,12 +44,4 @@ export async function runStatement<Row extends object>(
   } finally {
     if (!manager.queryRunner) await queryRunner.release();
   }
-}
-
-/** Like `query.getRawMany()`, as a prepared statement. `query` belongs to `manager` and has no `:...list`. */
-export function getPreparedRows<Row extends object>(
-  manager: EntityManager,
-  query: SelectQueryBuilder<ObjectLiteral>,
-): Promise<Row[]> {
-  return runStatement(manager, prepareStatement(query.getQuery(), query.getParameters()));
 }

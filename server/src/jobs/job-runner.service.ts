@@ -71,6 +71,7 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
       taskList: this.taskList,
       crontabLines: this.crontabLines,
       heartbeatIntervalMs: getHeartbeatIntervalMs(this.settings),
+      firstPollTimeoutMs: this.settings.DATABASE_TIMEOUT_MS,
       logger: this.logger,
     });
     this.runner = runner;

@@ -1,7 +1,7 @@
 import type { EntityManager, SelectQueryBuilder } from 'typeorm';
 import { buildChickenSummaryJson } from '../chickens/chickens.queries.js';
 import { buildSelection } from '../database/build-selection.js';
-import { getPreparedRows } from '../database/prepared-statements.js';
+import { prepareStatement, runStatement } from '../database/prepared-statements.js';
 import { NotFoundError } from '../errors/api-error.js';
 import { buildMessageJson, buildMessageVisibleCondition } from '../messages/messages.queries.js';
 import { User } from '../users/user.entity.js';
@@ -54,14 +54,21 @@ const MATCH_ROW_COLUMNS: Record<keyof MatchRow, string> = {
 };
 
 const MATCH_ROW_SELECTION = buildSelection(MATCH_ROW_COLUMNS);
+const OTHER_USER_CONDITION = `other_user.id = ${OTHER_USER_ID}`;
+const MEMBER_CONDITION = ':viewerId IN (match.user_a_id, match.user_b_id)';
+
+// Every read receipt runs it, so it is prepared.
+const SELECT_MATCH_SQL = `
+  SELECT ${MATCH_ROW_SELECTION} FROM matches match JOIN users other_user ON ${OTHER_USER_CONDITION}
+  WHERE ${MEMBER_CONDITION} AND match.id = :matchId`;
 
 /** Selects the viewer's matches as `MatchRow`, with the aliases `match` and `other_user`. */
 export function selectMatches(manager: EntityManager, viewerId: string): SelectQueryBuilder<Match> {
   return manager
     .createQueryBuilder(Match, 'match')
-    .innerJoin(User, 'other_user', `other_user.id = ${OTHER_USER_ID}`)
+    .innerJoin(User, 'other_user', OTHER_USER_CONDITION)
     .select(MATCH_ROW_SELECTION)
-    .where(':viewerId IN (match.userAId, match.userBId)', { viewerId, now: new Date() });
+    .where(MEMBER_CONDITION, { viewerId, now: new Date() });
 }
 
 /** Returns the match as `viewerId` sees it. Throws `not_found` unless the viewer is a member. */
@@ -70,10 +77,8 @@ export async function getMatchById(
   matchId: string,
   viewerId: string,
 ): Promise<MatchDto> {
-  const [row] = await getPreparedRows<MatchRow>(
-    manager,
-    selectMatches(manager, viewerId).andWhere({ id: matchId }),
-  );
+  const statement = prepareStatement(SELECT_MATCH_SQL, { matchId, viewerId, now: new Date() });
+  const [row] = await runStatement<MatchRow>(manager, statement);
   if (!row) throw new NotFoundError('Match', matchId);
   return toMatchDto(row);
 }
