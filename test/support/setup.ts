@@ -3,6 +3,8 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // expo-router's testing library installs Reanimated's mock, with which the bottom sheet cannot render.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+// The test renderer has no native views, and a sheet warns about each scroll view without a handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 // FlashList's own jestSetup mocks these measurements, but also replaces FlashList with an undefined export.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
