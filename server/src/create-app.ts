@@ -1,6 +1,7 @@
 import type { DynamicModule, Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
 import { noop } from 'es-toolkit';
 import type { Request } from 'express';
 import helmet from 'helmet';
@@ -35,6 +36,7 @@ export async function createApp(
   app.use(createRequestLogger(options.logger));
   // Link previews embed the public photos from other origins.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(compression());
   app.useBodyParser('json', { limit: MAX_PAYLOAD_BYTES, type: (request) => hasJsonBody(request as Request) });
   app.getHttpServer().requestTimeout = UPLOAD_TIMEOUT_MS;
   app.useWebSocketAdapter(new PostgresIoAdapter(app, options.settings));
