@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses';
 import { createChicken, createUser, likeChicken } from '../support/api';
 import { dragTopCard, getTopCard, openDiscoverWithFilters } from '../support/discover';
 import { getButton, getText } from '../support/locators';
@@ -45,4 +46,16 @@ defineScreenshots('discover', async (context) => {
   await captureScreen(page, 'discover-empty');
 
   await captureLoadingAndError(context, page, '/discover', 'discover');
+});
+
+defineScreenshots('discover without filters', async ({ t, language, openApp, captureScreen }) => {
+  const page = await openApp(await createUser({ language }), '/legal/rules');
+  // Other scripts add chickens all the time, so the response is replaced.
+  await page.route(
+    (url) => url.origin === API_URL && url.pathname === '/discover',
+    (route) => route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await page.goto('/');
+  await getText(page, t('discover.emptyUnfilteredTitle')).waitFor();
+  await captureScreen(page, 'discover-empty-unfiltered');
 });

@@ -1,6 +1,7 @@
 import { API_URL } from '../support/addresses';
-import { createChicken, createUser, uploadPhoto } from '../support/api';
-import { getButton, getField, getOption, getText } from '../support/locators';
+import { createChicken, createMatchedUsers, createUser, uploadPhoto } from '../support/api';
+import { typeAndSend } from '../support/chat';
+import { getButton, getField, getOption, getText, openTab } from '../support/locators';
 import { captureLoadingAndError, captureOffline, defineScreenshots } from '../support/screenshots';
 
 const LONGEST_NAME = 'ฟาร์มไก่เหลืองหางขาวลุ่มน้ำปิง';
@@ -52,6 +53,18 @@ defineScreenshots('settings', async (context) => {
   await page.goto('/delete-account');
   await getButton(page, t('settings.deletion.title')).click();
   await captureScreen(page, 'delete-account-confirmation');
+});
+
+defineScreenshots('sign-out with an unsent message', async ({ t, language, openApp, captureScreen }) => {
+  const { match, userA } = await createMatchedUsers({ language });
+  const page = await openApp(userA, `/chat/${match.id}`);
+  await getField(page, t('chat.messageLabel')).waitFor();
+  await page.context().setOffline(true);
+  await typeAndSend(page, 'สวัสดีครับ', t('chat.messageLabel'), t('chat.send'));
+  await getButton(page, t('common.back')).click();
+  await openTab(page, t('common.tabs.profile'));
+  await getButton(page, t('settings.signOut')).click();
+  await captureScreen(page, 'sign-out-unsent-messages');
 });
 
 defineScreenshots('blocked users', async (context) => {

@@ -57,6 +57,12 @@ defineScreenshots('viewing card', async ({ t, language, openApp, captureScreen }
 
   await getButton(page, t('viewings.accept')).click();
   await captureState('accepted', 'accepted');
+  await page.evaluate(() => localStorage.setItem('calendar-permission', 'denied'));
+  await getButton(page, t('viewings.addToCalendar')).click();
+  await captureScreen(page, 'viewing-calendar-denied');
+  await getButton(page.getByRole('dialog'), t('common.cancel')).click();
+  await getText(page, t('viewings.calendarDeniedTitle')).waitFor({ state: 'detached' });
+
   await getButton(page, t('viewings.cancel')).click();
   await captureScreen(page, 'viewing-cancel');
   await getButton(page, t('viewings.keep')).click();
