@@ -11,9 +11,10 @@ import pg from 'pg';
 import { SETTINGS, type Settings } from '../config/settings.js';
 import { buildPoolConfig, getHeartbeatIntervalMs } from '../database/connection-pool.js';
 import type { Job } from './job.js';
-import { startWorker, WORKER_CONCURRENCY } from './start-worker.js';
+import { startWorker } from './start-worker.js';
 import { UNLOCK_JOB_NAME, unlockAbandonedJobs } from './unlock-abandoned-jobs.js';
 
+const POOL_SIZE = 5;
 const RESTART_DELAY_MS = 1000;
 
 /** Runs graphile-worker inside the server process. Providers register their handlers in `onModuleInit`. */
@@ -32,7 +33,7 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
     this.pool = new pg.Pool({
       // A message's commit would queue behind this pool's WAL flushes. A lost lock or completion only repeats a job.
       ...buildPoolConfig(settings, '-c synchronous_commit=off'),
-      max: WORKER_CONCURRENCY + 1,
+      max: POOL_SIZE,
       application_name: 'kaingam-jobs',
     });
     // graphile-worker requires both listeners on a pool that it is given.

@@ -5,7 +5,8 @@ import { EventEmitter } from 'node:events';
 import { setInterval } from 'node:timers/promises';
 import type pg from 'pg';
 
-export const WORKER_CONCURRENCY = 4;
+/** A push job mostly waits for its gateway. At 100 ms for each push, this allows 200 a second. */
+const WORKER_CONCURRENCY = 20;
 const POLL_INTERVAL_MS = 500;
 const BATCH_DELAY_MS = 50;
 /** A killed instance leaves this many fetched jobs locked, besides the running ones. */

@@ -24,7 +24,7 @@ function enqueueLockedPush({ app, enqueuePush }, lockAge) {
     await enqueuePush(manager);
     await manager.query(
       `UPDATE graphile_worker._private_jobs SET locked_by = 'other-worker', locked_at = now() - $1::interval
-       WHERE payload->>'matchId' IS NOT NULL`,
+       WHERE payload->>'matchId' IS NOT NULL AND locked_by IS NULL`,
       [lockAge],
     );
   });
@@ -56,6 +56,17 @@ it('runs a job that another worker locked more than 5 minutes ago', async () => 
   await runJobs(fixture.app, pushMatchJob.name);
 
   expect(fixture.getPushCount()).toBe(1);
+});
+
+it('runs an abandoned job of a worker that also holds a new lock', async () => {
+  const fixture = await createPushFixture();
+  await enqueueLockedPush(fixture, '6 minutes');
+  await enqueueLockedPush(fixture, '1 second');
+
+  await runScheduledJob(fixture.app, UNLOCK_JOB_NAME);
+  await runJobs(fixture.app, pushMatchJob.name);
+
+  expect(fixture.getPushCount()).toBe(2);
 });
 
 it('keeps a newer lock', async () => {
