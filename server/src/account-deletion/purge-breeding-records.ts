@@ -1,6 +1,7 @@
 import { Any, type EntityManager, Not } from 'typeorm';
 import { Clutch } from '../clutches/clutch.entity.js';
 import { HealthRecord } from '../health-records/health-record.entity.js';
+import { cancelHealthReminders } from '../health-records/health-records.jobs.js';
 import { Ancestor } from '../pedigrees/ancestor.entity.js';
 import { ParentLink } from '../pedigrees/parent-link.entity.js';
 import { findAncestryLinks } from '../pedigrees/parent-links.queries.js';
@@ -23,5 +24,6 @@ export async function purgeBreedingRecords(manager: EntityManager, ownerId: stri
   await purgeParentLinks(manager, ownerId);
   await manager.delete(Ancestor, { ownerId });
   await manager.delete(HealthRecord, { ownerId });
+  await cancelHealthReminders(manager, ownerId);
   await manager.delete(Clutch, { ownerId });
 }

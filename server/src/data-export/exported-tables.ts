@@ -38,11 +38,18 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   { entity: Media, condition: 'uploader_id = :userId' },
   { entity: Swipe, condition: 'user_id = :userId', keyProperty: 'chickenId' },
   { entity: Favorite, condition: 'user_id = :userId', keyProperty: 'chickenId' },
-  // The status of a read-only match would tell a block from an unmatch.
+  // A read-only match's status would tell a block from an unmatch, and its receipts what the blocker has read.
   {
     entity: Match,
     condition: ':userId IN (user_a_id, user_b_id)',
-    omittedProperties: ['status', 'swipeClientId'],
+    omittedProperties: [
+      'status',
+      'swipeClientId',
+      'deliveredSequenceA',
+      'deliveredSequenceB',
+      'readSequenceA',
+      'readSequenceB',
+    ],
   },
   { entity: Message, condition: 'sender_id = :userId', keyProperty: 'clientId' },
   { entity: Viewing, condition: 'proposer_id = :userId' },

@@ -1,6 +1,6 @@
 import type { EntityManager } from 'typeorm';
 import { getReminderTime } from '../common/record-dates.js';
-import { enqueueJob } from '../jobs/job-queue.js';
+import { cancelJobsByKeyPrefix, enqueueJob } from '../jobs/job-queue.js';
 import { defineJob } from '../jobs/job.js';
 import type { HealthRecordType } from './health-record.entity.js';
 import type { HealthRecordFields } from './health-records.schemas.js';
@@ -13,7 +13,9 @@ export interface DueGroupKey {
 
 export const pushHealthReminderJob = defineJob<DueGroupKey>('push_health_reminder');
 
-/** The job is never cancelled: its handler reads which records are still due. */
+const getKeyPrefix = (ownerId: string): string => `health-reminder:${ownerId}:`;
+
+/** An edit or a deletion does not cancel the job: its handler reads which records are still due. */
 export async function scheduleHealthReminder(
   manager: EntityManager,
   ownerId: string,
@@ -22,6 +24,10 @@ export async function scheduleHealthReminder(
   if (!nextDueDate) return;
   const runAt = getReminderTime(nextDueDate);
   if (runAt <= new Date()) return;
-  const jobKey = `health-reminder:${ownerId}:${type}:${nextDueDate}`;
+  const jobKey = `${getKeyPrefix(ownerId)}${type}:${nextDueDate}`;
   await enqueueJob(manager, pushHealthReminderJob, { ownerId, type, nextDueDate }, { runAt, jobKey });
+}
+
+export function cancelHealthReminders(manager: EntityManager, ownerId: string): Promise<void> {
+  return cancelJobsByKeyPrefix(manager, getKeyPrefix(ownerId));
 }

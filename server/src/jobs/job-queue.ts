@@ -25,3 +25,11 @@ export async function enqueueJob<Payload>(
 export async function cancelJob(manager: EntityManager, jobKey: string): Promise<void> {
   await manager.query('SELECT 1 FROM graphile_worker.remove_job($1)', [jobKey]);
 }
+
+/** Reads the whole queue, so a request must not call it. */
+export async function cancelJobsByKeyPrefix(manager: EntityManager, keyPrefix: string): Promise<void> {
+  await manager.query(
+    'SELECT graphile_worker.remove_job(key) FROM graphile_worker.jobs WHERE starts_with(key, $1)',
+    [keyPrefix],
+  );
+}

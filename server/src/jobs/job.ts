@@ -4,7 +4,7 @@ export interface Job<Payload> {
   readonly payloadType?: Payload;
 }
 
-/** A payload holds ids only, so that the queue stores no personal data and a handler reads current state. */
+/** A payload holds keys only, so that the queue stores no user's text and a handler reads current state. */
 export function defineJob<Payload extends object>(name: string): Job<Payload> {
   return { name };
 }

@@ -5,7 +5,7 @@ import { PassThrough, Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import { createZipStream } from '../../src/data-export/create-zip-stream.js';
-import { createUser, insertUpload, signIn } from '../support/factories.js';
+import { createMatchedUsers, createUser, insertUpload, signIn } from '../support/factories.js';
 import { downloadFile, uploadPhoto } from '../support/media.js';
 import { reportUser } from '../support/moderation.js';
 import { createScenario } from '../support/scenario.js';
@@ -102,6 +102,14 @@ describe('GET /me/export', () => {
       'refreshTokenHash',
     ];
     expect(secrets.filter((secret) => text.includes(secret))).toEqual([]);
+  });
+
+  it('has neither the status nor the receipts of a match', async () => {
+    const { userA } = await createMatchedUsers(app);
+
+    const [match] = readRecords(await downloadArchive(userA), 'matches');
+
+    expect(Object.keys(match).filter((key) => /^(status|read|delivered)/.test(key))).toEqual([]);
   });
 
   it('has each of 2,500 messages once', async () => {

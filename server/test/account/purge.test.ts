@@ -1,9 +1,9 @@
-import { difference, omit } from 'es-toolkit';
+import { difference, omit, partition } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { AccountPurgeService } from '../../src/account-deletion/account-purge.service.js';
 import { runPurge, setDeletionAge } from '../support/accounts.js';
 import { createMatchedUsers, signIn } from '../support/factories.js';
-import { runJobs } from '../support/jobs.js';
+import { listJobs, runJobs } from '../support/jobs.js';
 import { listMediaFiles, uploadPhoto } from '../support/media.js';
 import { findQueueRow, reportChicken, reportUser, runModeratorStatement } from '../support/moderation.js';
 import { createScenario } from '../support/scenario.js';
@@ -63,6 +63,18 @@ describe('what the purge leaves', () => {
     expect(rows.favorites.map((favorite) => favorite.chicken_id)).toEqual([hen.id]);
     expect(rows.parent_links.map((link) => link.child_id)).not.toContain(youngHen.id);
     expect(JSON.stringify(rows)).not.toMatch(new RegExp(`${hen.province}|${hen.hatchDate}`));
+  });
+
+  it("includes none of the user's health reminders", async () => {
+    const { user } = await createScenario(app);
+    const listJobKeys = async () =>
+      (await listJobs(app, 'push_health_reminder')).map((job) => job.key).sort();
+    const [userKeys, otherKeys] = partition(await listJobKeys(), (key) => key.includes(user.id));
+
+    await deleteAndPurge(user);
+
+    expect(userKeys).not.toEqual([]);
+    expect(await listJobKeys()).toEqual(otherKeys);
   });
 
   it("includes the other users' files and none of the user's", async () => {
