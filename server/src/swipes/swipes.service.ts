@@ -48,11 +48,11 @@ export class SwipesService {
     if (!completedMatch) return {};
 
     const match = await getMatchById(this.manager, completedMatch.matchId, like.userId);
-    if (!completedMatch.isReplay) {
-      const ownerMatch = await getMatchById(this.manager, completedMatch.matchId, like.chickenOwnerId);
-      this.realtime.emitToUser(like.userId, 'match:new', match);
-      this.realtime.emitToUser(like.chickenOwnerId, 'match:new', ownerMatch);
-    }
+    const ownerMatch = await getMatchById(this.manager, completedMatch.matchId, like.chickenOwnerId);
+    // The first request may have stopped between its commit and its events. An update notifies nobody twice.
+    const event = completedMatch.isReplay ? 'match:update' : 'match:new';
+    this.realtime.emitToUser(like.userId, event, match);
+    this.realtime.emitToUser(like.chickenOwnerId, event, ownerMatch);
     return { match };
   }
 }

@@ -118,6 +118,17 @@ it('returns the match again for a replay, and emits match:new once', async () =>
   expect(responses.map(({ body }) => body.match.id)).toEqual(Array(3).fill(events[0].id));
 });
 
+it('emits match:update to the other member for a replay', async () => {
+  const { match, userA, userB, chickenB } = await createMatchedUsers(app);
+  const socketB = await connectSocket(app, userB);
+  const events = recordEvents(socketB, 'match:update');
+
+  await postSwipe(userA, chickenB, 'like', match.swipeClientId).expect(200);
+
+  await flushEvents(socketB);
+  expect(events).toMatchObject([{ id: match.id, otherUser: { id: userA.id } }]);
+});
+
 it('returns the match for a replay after the liked chicken was deleted', async () => {
   const { match, userA, userB, chickenB } = await createMatchedUsers(app);
   await userB.delete(`/chickens/${chickenB.id}`).expect(204);
