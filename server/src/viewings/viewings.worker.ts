@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import dayjs from 'dayjs';
 import { EntityManager } from 'typeorm';
 import { JobRunner } from '../jobs/job-runner.service.js';
 import { getOtherUserId } from '../matches/match-access.js';
@@ -44,10 +45,13 @@ export class ViewingsWorker implements OnModuleInit {
 
   private async pushReminder({ viewingId, recipientId, leadHours }: ViewingReminderPayload): Promise<void> {
     const viewing = await this.manager.findOneBy(Viewing, { id: viewingId, status: 'accepted' });
-    // After downtime, a job can run later than the start of its viewing.
-    if (!viewing || viewing.startsAt <= new Date()) return;
+    if (!viewing) return;
+    // After downtime, a job can run hours late, or after the start of its viewing.
+    const remainingHours = Math.ceil(dayjs(viewing.startsAt).diff(new Date(), 'hour', true));
+    if (remainingHours <= 0) return;
+    const reminder = { ...viewing, leadHours: Math.min(leadHours, remainingHours) };
     await this.sendToMember(viewing.matchId, recipientId, (otherUserName, language) => ({
-      ...buildReminderPush({ ...viewing, leadHours, otherUserName }, language),
+      ...buildReminderPush({ ...reminder, otherUserName }, language),
       kind: 'reminder',
     }));
   }

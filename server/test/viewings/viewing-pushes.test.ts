@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { formatDateTime } from '../../src/notifications/date-formats.js';
 import { pushMessageJob } from '../../src/notifications/notifications.jobs.js';
 import { User } from '../../src/users/user.entity.js';
+import { Viewing } from '../../src/viewings/viewing.entity.js';
 import { pushViewingAnswerJob, pushViewingReminderJob } from '../../src/viewings/viewings.jobs.js';
 import { createMatchedUsers } from '../support/factories.js';
 import { listJobs, runJobs } from '../support/jobs.js';
@@ -109,6 +110,16 @@ describe('reminder push', () => {
     await runJobs(app, pushViewingReminderJob.name);
 
     expect(getPushTitles(app, token)).toEqual([ONE_HOUR_TITLE]);
+  });
+
+  it('states the remaining time when it runs late', async () => {
+    const { userA, viewing } = await createAcceptedViewing(app);
+    await app.manager.update(Viewing, viewing.id, { startsAt: addHoursToNow(5) });
+    const token = await registerTokenAfterSetup(userA);
+
+    await runJobs(app, pushViewingReminderJob.name);
+
+    expect(getPushTitles(app, token)).toContain('อีก 5 ชั่วโมงจะถึงเวลานัดดูไก่');
   });
 
   it('is sent only for the new time after an accepted change from 48 h to 72 h', async () => {
