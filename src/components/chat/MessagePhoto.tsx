@@ -1,8 +1,7 @@
-import { Image } from 'expo-image';
-import { type ReactNode, useRef, useState } from 'react';
+import type { ReactNode } from 'react';
+import { RemoteImage } from '@/components/core/RemoteImage';
 import { MediaViewer } from '@/components/media/MediaViewer';
 import { renewAccessToken, useChatImageSources } from '@/hooks/chat/useChatImageSources';
-import { useSocketEvent } from '@/hooks/session/session-services';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { removeSentPhoto } from '@/stores/sent-photos-store';
 import type { Media } from '@/types/api';
@@ -11,20 +10,6 @@ import { PhotoFrame } from './PhotoFrame';
 export function MessagePhoto({ image, clientId }: { image: Media; clientId: string }): ReactNode {
   const sources = useChatImageSources(image, clientId);
   const viewer = useDisclosure();
-  const hasFailed = useRef(false);
-  const [attemptCount, setAttemptCount] = useState(0);
-
-  // expo-image does not repeat a failed download, so a reconnect remounts it.
-  useSocketEvent('connect', () => {
-    if (hasFailed.current) setAttemptCount(attemptCount + 1);
-    hasFailed.current = false;
-  });
-
-  function handleLoadError(): void {
-    hasFailed.current = true;
-    // Without its stored file, a sent photo loads from the server.
-    removeSentPhoto(clientId);
-  }
 
   function openViewer(): void {
     renewAccessToken();
@@ -34,14 +19,13 @@ export function MessagePhoto({ image, clientId }: { image: Media; clientId: stri
   return (
     <>
       <PhotoFrame photo={image} onPress={openViewer}>
-        <Image
-          key={attemptCount}
+        <RemoteImage
           source={sources.card}
           placeholder={{ thumbhash: image.thumbhash }}
           placeholderContentFit="cover"
-          cachePolicy="memory-disk"
           transition={180}
-          onError={handleLoadError}
+          // Without its stored file, a sent photo loads from the server.
+          onError={() => removeSentPhoto(clientId)}
           style={{ flex: 1 }}
         />
       </PhotoFrame>

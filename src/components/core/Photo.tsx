@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
-import { Image, type ImageProps } from 'expo-image';
+import type { ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { toAbsoluteUrl } from '@/services/transport';
+import { RemoteImage } from './RemoteImage';
 
 const FADE_DURATION_MS = 180;
 
@@ -17,16 +18,15 @@ interface PhotoProps
   label?: string;
 }
 
-/** A photo from the server, which fades in from its placeholder and stays on disk for offline use. */
+/** A photo from the server, which fades in from its placeholder. */
 export function Photo({ url, thumbhash, label, className, style, ...imageProps }: PhotoProps): ReactNode {
   return (
     <View className={clsx('pointer-events-none overflow-hidden bg-field', className)} style={style}>
-      <Image
+      <RemoteImage
         source={{ uri: toAbsoluteUrl(url) }}
         placeholder={thumbhash ? { thumbhash } : undefined}
         placeholderContentFit="cover"
         recyclingKey={url}
-        cachePolicy="memory-disk"
         transition={FADE_DURATION_MS}
         accessible={label !== undefined}
         accessibilityLabel={label}

@@ -1,10 +1,11 @@
-import { Image, type ImageSource } from 'expo-image';
+import type { ImageSource } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RemoteImage } from '@/components/core/RemoteImage';
 import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { MediaPager } from './MediaPager';
 import { MediaViewerToolbar, TOOLBAR_HEIGHT } from './MediaViewerToolbar';
@@ -42,12 +43,11 @@ export function MediaViewer({ items, initialIndex = 0, onClose }: MediaViewerPro
 
   function renderItem({ source, placeholder, videoUrl }: MediaViewerItem, isCurrent: boolean): ReactNode {
     const image = (
-      <Image
+      <RemoteImage
         source={source}
         placeholder={placeholder}
         contentFit="contain"
         placeholderContentFit="contain"
-        cachePolicy="memory-disk"
         accessible
         accessibilityLabel={t(videoUrl ? 'mediaViewer.video' : 'mediaViewer.photo')}
         pointerEvents="none"
