@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { getDevice } from '@/device/device';
 import type { CreateUploadRequest, Media, UploadTarget } from '@/types/api';
 import { sendWithAccessToken } from './access-token';
@@ -5,7 +6,7 @@ import { ApiError, toTransferError } from './api-error';
 import { httpClient } from './http-client';
 import { toAbsoluteUrl } from './transport';
 
-/** An upload has no total timeout. It fails once it has made no progress for this long. */
+/** An upload has no total timeout. It fails once it has made no progress for this long in the foreground. */
 const UPLOAD_IDLE_TIMEOUT_MS = 90_000;
 
 interface UploadOptions {
@@ -23,7 +24,15 @@ async function putFile(
   const controller = new AbortController();
   const abortUpload = (): void => controller.abort();
   signal?.addEventListener('abort', abortUpload);
-  let idleTimer = setTimeout(abortUpload, UPLOAD_IDLE_TIMEOUT_MS);
+
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+  function restartIdleTimer(): void {
+    clearTimeout(idleTimer);
+    // In the background, iOS continues an upload without reporting its progress.
+    if (focusManager.isFocused()) idleTimer = setTimeout(abortUpload, UPLOAD_IDLE_TIMEOUT_MS);
+  }
+  const unsubscribeFromFocus = focusManager.subscribe(restartIdleTimer);
+  restartIdleTimer();
 
   try {
     const { status, body } = await getDevice().files.uploadFile({
@@ -32,8 +41,7 @@ async function putFile(
       headers: { ...headers, 'Content-Type': 'application/octet-stream' },
       signal: controller.signal,
       onProgress: (fraction) => {
-        clearTimeout(idleTimer);
-        idleTimer = setTimeout(abortUpload, UPLOAD_IDLE_TIMEOUT_MS);
+        restartIdleTimer();
         onProgress?.(fraction);
       },
     });
@@ -42,6 +50,7 @@ async function putFile(
   } catch (error) {
     throw toTransferError(error);
   } finally {
+    unsubscribeFromFocus();
     clearTimeout(idleTimer);
   }
 }
