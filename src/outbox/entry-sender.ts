@@ -16,7 +16,8 @@ export class EntrySender {
 
   constructor(private readonly connection: RealtimeConnection) {}
 
-  async sendEntry(entry: OutboxEntry): Promise<SendResult> {
+  /** `signal` aborts the upload of an image. */
+  async sendEntry(entry: OutboxEntry, signal?: AbortSignal): Promise<SendResult> {
     const { clientId } = entry;
     switch (entry.kind) {
       case 'swipe':
@@ -29,29 +30,29 @@ export class EntrySender {
         return { message: await this.connection.sendMessage({ kind, matchId, clientId, body }) };
       }
       case 'image':
-        return { message: await this.sendImage(entry).finally(() => setUploadProgress(clientId, 0)) };
+        return { message: await this.sendImage(entry, signal).finally(() => setUploadProgress(clientId, 0)) };
     }
   }
 
-  private async sendImage(entry: ImageEntry): Promise<Message> {
+  private async sendImage(entry: ImageEntry, signal?: AbortSignal): Promise<Message> {
     const { kind, matchId, clientId } = entry;
     const earlierMediaId = this.mediaIds.get(clientId);
-    const mediaId = earlierMediaId ?? (await this.uploadImage(entry));
+    const mediaId = earlierMediaId ?? (await this.uploadImage(entry, signal));
     try {
       return await this.connection.sendMessage({ kind, matchId, clientId, mediaId });
     } catch (error) {
       if (!earlierMediaId || !hasErrorCode(error, 'media_unavailable')) throw error;
       // The server removes an upload that stays unattached for 24 hours.
       this.mediaIds.delete(clientId);
-      return this.sendImage(entry);
+      return this.sendImage(entry, signal);
     }
   }
 
-  private async uploadImage({ clientId, fileName }: ImageEntry): Promise<string> {
+  private async uploadImage({ clientId, fileName }: ImageEntry, signal?: AbortSignal): Promise<string> {
     const media = await uploadMedia(
       getDevice().files.getStoredFileUri(fileName),
       { kind: 'photo', purpose: 'message' },
-      { onProgress: (fraction) => setUploadProgress(clientId, fraction) },
+      { signal, onProgress: (fraction) => setUploadProgress(clientId, fraction) },
     );
     this.mediaIds.set(clientId, media.id);
     return media.id;

@@ -31,4 +31,6 @@ export function selectMessageEntries(entries: OutboxEntry[], matchId: string): M
 export interface SendResult {
   message?: Message;
   match?: Match;
+  /** Only for a swipe or an undo. A rejected message stays in the queue. */
+  isRejected?: boolean;
 }

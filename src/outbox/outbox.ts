@@ -6,8 +6,14 @@ import type { OutboxStorage } from './outbox-storage';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+/** An upload limit can last a day. Its photo is rejected, so that it does not block texts and swipes. */
+const MAX_RETRY_AFTER_SEC = 120;
 
 export type SentListener = (entry: OutboxEntry, result: SendResult) => void;
+
+function shouldRetry(error: unknown): boolean {
+  return error instanceof ApiError && error.isRetryable && (error.retryAfterSec ?? 0) <= MAX_RETRY_AFTER_SEC;
+}
 
 /** One account's queue of swipes and messages: each is stored before it is sent, and sent in order. */
 export class Outbox {
@@ -23,10 +29,11 @@ export class Outbox {
   private failureCount = 0;
   private isRateLimited = false;
   private retryTimer?: ReturnType<typeof setTimeout>;
+  private currentAttempt?: { clientId: string; controller: AbortController };
 
   constructor(
     private readonly storage: OutboxStorage,
-    private readonly sendEntry: (entry: OutboxEntry) => Promise<SendResult>,
+    private readonly sendEntry: (entry: OutboxEntry, signal: AbortSignal) => Promise<SendResult>,
   ) {
     this.lastStorageOperation = storage
       .loadEntries()
@@ -66,6 +73,7 @@ export class Outbox {
   }
 
   removeEntry(clientId: string): Promise<void> {
+    if (this.currentAttempt?.clientId === clientId) this.currentAttempt.controller.abort();
     return this.updateEntries((entries) => entries.filter((entry) => entry.clientId !== clientId));
   }
 
@@ -100,16 +108,22 @@ export class Outbox {
     this.isFlushRequested = false;
     let result: SendResult;
     try {
-      result = await this.sendEntry(entry);
+      result = await this.runAttempt(entry);
     } catch (error) {
-      if (error instanceof ApiError && error.isRetryable) throw error;
-      // A rejected swipe is for an unavailable chicken, so the user has nothing to retry.
-      if (!isMessageEntry(entry)) return this.removeEntry(entry.clientId);
+      if (shouldRetry(error)) throw error;
       const rejectionCode = error instanceof ApiError ? error.code : 'internal_error';
-      return this.updateEntry(entry.clientId, { rejectionCode });
+      if (isMessageEntry(entry)) return this.updateEntry(entry.clientId, { rejectionCode });
+      // A rejected swipe is for an unavailable chicken, so the user has nothing to retry.
+      result = { isRejected: true };
     }
     this.sentListeners.forEach((listener) => listener(entry, result));
     await this.removeEntry(entry.clientId);
+  }
+
+  private runAttempt(entry: OutboxEntry): Promise<SendResult> {
+    const controller = new AbortController();
+    this.currentAttempt = { clientId: entry.clientId, controller };
+    return this.sendEntry(entry, controller.signal).finally(() => (this.currentAttempt = undefined));
   }
 
   private scheduleRetry(retryAfterSec: number | undefined): void {

@@ -85,3 +85,16 @@ it('reports a missing image file as not retryable', async () => {
     isRetryable: false,
   });
 });
+
+it('aborts the upload of an image when its signal aborts', async () => {
+  device.files.uploadFile.mockImplementation(
+    ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
+  );
+  const controller = new AbortController();
+  const attempt = sender.sendEntry(imageEntry, controller.signal);
+  await waitFor(() => expect(device.files.uploadFile).toHaveBeenCalled(), { timeout: 20_000 });
+
+  controller.abort();
+
+  await expect(attempt).rejects.toMatchObject({ code: 'network_error' });
+});

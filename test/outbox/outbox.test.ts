@@ -61,6 +61,33 @@ it('waits for Retry-After, even when flushed', async () => {
   expect(getSentBodies(sendEntry)).toEqual(['1', '1']);
 });
 
+it('rejects a message whose Retry-After is an hour, and sends the next', async () => {
+  const { outbox, sendEntry } = startOutbox();
+  sendEntry.mockRejectedValueOnce(new ApiError('rate_limited', { statusCode: 429, retryAfterSec: 3600 }));
+
+  await outbox.enqueueOperation(buildText('1'));
+  await outbox.enqueueOperation(buildText('2'));
+  await advanceTime();
+
+  expect(getEntries(outbox)).toMatchObject([{ body: '1', rejectionCode: 'rate_limited' }]);
+});
+
+it.each([
+  [0, true],
+  [1, false],
+])('after removing the entry at index %i, the running attempt has aborted = %s', async (index, isAborted) => {
+  const { outbox, sendEntry } = startOutbox();
+  sendEntry.mockReturnValue(new Promise(() => {}));
+  await outbox.enqueueOperation(buildText('1'));
+  await outbox.enqueueOperation(buildText('2'));
+  await advanceTime();
+
+  await outbox.removeEntry(getEntries(outbox)[index].clientId);
+
+  const [, signal] = sendEntry.mock.lastCall;
+  expect(signal.aborted).toBe(isAborted);
+});
+
 it('resends at once when the connection returned during the failed attempt', async () => {
   const { outbox, sendEntry } = startOutbox();
   sendEntry.mockImplementationOnce(() => new Promise((_, reject) => setTimeout(reject, 100, NETWORK_ERROR)));
@@ -137,6 +164,6 @@ it('opens a stored version 1 outbox whole', async () => {
   await advanceTime();
 
   const { entries } = JSON.parse(storedJson);
-  expect(sendEntry.mock.calls.flat()).toEqual(entries.slice(0, 4));
+  expect(sendEntry.mock.calls.map(([entry]) => entry)).toEqual(entries.slice(0, 4));
   expect(getEntries(outbox)).toEqual(entries.slice(4));
 });

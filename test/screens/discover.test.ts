@@ -8,6 +8,7 @@ import { invalidateQueries, queryClient } from '@/hooks/query/query-client';
 import { queryKeys } from '@/hooks/query/query-keys';
 import * as themeColors from '@/hooks/useThemeColors';
 import { useDiscoverFiltersStore } from '@/stores/discover-filters-store';
+import { useSwipeStore } from '@/stores/swipe-store';
 import { getSentSwipes, refetchCards, serveCards, swipeCard, waitForTopCard } from '../support/discover';
 import { server } from '../support/environment';
 import { failWith } from '../support/fake-server';
@@ -41,6 +42,29 @@ function dragCard(chicken, offsets) {
     { state: State.END, translationX: offsets.at(-1), velocityX: 0 },
   ]);
 }
+
+describe('a like that the server rejects', () => {
+  beforeEach(async () => {
+    server.handleRequest('saveSwipe', failWith(404, 'not_found'));
+    await renderCards([first, second]);
+    await swipeCard(first, 'Like');
+    await waitFor(() => expect(getSentSwipes()).toHaveLength(1));
+    await waitFor(() => expect(useSwipeStore.getState().swipes).toEqual([]));
+    await waitUntilIdle();
+  });
+
+  it('keeps its card out of the stack', () => {
+    expect(screen.queryByText(first.name, { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
+  it('does not hide the chicken once it is available again', async () => {
+    await refetchCards();
+
+    await swipeCard(second, 'Pass');
+
+    await waitForTopCard(first);
+  });
+});
 
 describe('swiping', () => {
   it('likes a card that is dragged to the right, with one haptic at the threshold', async () => {

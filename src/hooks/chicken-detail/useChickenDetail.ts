@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { hasErrorCode } from '@/services/api-error';
 import type { Chicken, Page } from '@/types/api';
 import { getChickenQueryOptions } from '../chickens/useChicken';
-import { updatePagedItems } from '../query/paged-cache';
+import { removeCachedCard } from '../discover/discover-cache';
 import { queryClient } from '../query/query-client';
 import { queryKeys } from '../query/query-keys';
 
@@ -33,8 +33,7 @@ export function useChickenDetail(chickenId: string): {
   const isUnavailable = hasErrorCode(query.error, 'not_found');
 
   useEffect(() => {
-    if (!isUnavailable) return;
-    updatePagedItems<Chicken>(queryKeys.discover, (cards) => cards.filter(({ id }) => id !== chickenId));
+    if (isUnavailable) removeCachedCard(chickenId);
   }, [isUnavailable, chickenId]);
 
   return { query, isUnavailable };

@@ -1,6 +1,7 @@
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { countFilters, type DiscoverFilters, useDiscoverFiltersStore } from '@/stores/discover-filters-store';
-import type { ChickenPage } from '@/types/api';
+import type { Chicken, ChickenPage } from '@/types/api';
+import { updatePagedItems } from '../query/paged-cache';
 import { queryClient } from '../query/query-client';
 import { queryKeys } from '../query/query-keys';
 
@@ -16,6 +17,10 @@ export function getCachedCardIds(): string[] {
     .getQueriesData<CardPages>({ queryKey: queryKeys.discover })
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap((page) => page.items.map((chicken) => chicken.id));
+}
+
+export function removeCachedCard(chickenId: string): void {
+  updatePagedItems<Chicken>(queryKeys.discover, (cards) => cards.filter(({ id }) => id !== chickenId));
 }
 
 /** Bounds the offline cache to three card stacks: the unfiltered one, the previous one and the new one. */

@@ -9,7 +9,7 @@ import type { SessionServices } from './session-services';
 function createSessionServices(userId: string): SessionServices {
   const connection = new RealtimeConnection();
   const sender = new EntrySender(connection);
-  const outbox = new Outbox(createOutboxStorage(userId), (entry) => sender.sendEntry(entry));
+  const outbox = new Outbox(createOutboxStorage(userId), (entry, signal) => sender.sendEntry(entry, signal));
   connection.addListener('connect', () => void outbox.flushEntries());
   return { connection, outbox };
 }
