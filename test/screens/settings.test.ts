@@ -223,6 +223,17 @@ describe('suspension', () => {
     expect(await screen.findByText('Send code')).toBeOnTheScreen();
   });
 
+  it('asks before a sign-out deletes an unsent message', async () => {
+    const entry = { kind: 'text', matchId: randomUUID(), body: 'Hello', clientId: randomUUID(), queuedAt: 0 };
+    await createOutboxStorage(MY_USER_ID).saveEntries([entry]);
+    serveSuspendedAccount();
+    renderApp('/');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('1 message has not been sent. Signing out deletes it.')).toBeOnTheScreen();
+  });
+
   it('opens Discover on a return to the foreground after it was lifted', async () => {
     serveSuspendedAccount();
     renderApp('/');

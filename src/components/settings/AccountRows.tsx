@@ -4,6 +4,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { countUnsentMessages } from '@/hooks/account/account-data';
+import { useUserId } from '@/hooks/account/useAccount';
 import { useExportData } from '@/hooks/account/useExportData';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { requestConfirmation } from '@/stores/confirmation-store';
@@ -23,11 +25,13 @@ export function ExportDataRow(): ReactNode {
   );
 }
 
-export function SignOutRow({ unsentMessageCount = 0 }: { unsentMessageCount?: number }): ReactNode {
+export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
+  const userId = useUserId();
   const signOut = useSignOut();
 
   async function confirmSignOut(): Promise<void> {
+    const unsentMessageCount = userId ? await countUnsentMessages(userId) : 0;
     if (unsentMessageCount > 0) {
       const isConfirmed = await requestConfirmation({
         title: t('settings.signOutTitle'),

@@ -8,8 +8,6 @@ import { Text } from '@/components/core/Text';
 import { NotificationsBanner } from '@/components/notifications/NotificationsBanner';
 import { useOptimisticProfile } from '@/hooks/account/useSettings';
 import { useIsOnline } from '@/hooks/query/app-status';
-import { useOutboxEntries } from '@/hooks/session/session-services';
-import { isMessageEntry } from '@/outbox/outbox-entry';
 import { DeleteAccountRow, SignOutRow } from './AccountRows';
 import { AccountSettings } from './AccountSettings';
 import { HelpSettings } from './HelpSettings';
@@ -20,7 +18,6 @@ import { SettingsSection } from './SettingsSection';
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useOptimisticProfile();
-  const unsentMessageCount = useOutboxEntries((entries) => entries.filter(isMessageEntry).length);
   const isOnline = useIsOnline();
   if (!profile) return null;
 
@@ -37,7 +34,7 @@ export function SettingsScreen(): ReactNode {
         <AccountSettings profile={profile} />
         <HelpSettings />
         <SettingsSection>
-          <SignOutRow unsentMessageCount={unsentMessageCount} />
+          <SignOutRow />
           <DeleteAccountRow />
         </SettingsSection>
         <Text variant="caption" color="muted" className="text-center">
