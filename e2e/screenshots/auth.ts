@@ -13,6 +13,13 @@ defineScreenshots('sign-in and onboarding', async ({ t, language, openApp, captu
   await getButton(page, t('auth.sendCode')).click();
   await captureScreen(page, 'sign-in-error');
 
+  // The development server has no resend delay, so the response is replaced.
+  const rateLimitResponse = { status: 429, json: { code: 'rate_limited', retryAfterSec: 40 } };
+  await page.route('**/auth/request', (route) => route.fulfill(rateLimitResponse), { times: 1 });
+  await getField(page, t('auth.methods.phone')).fill('081 234 5678');
+  await getButton(page, t('auth.sendCode')).click();
+  await captureScreen(page, 'sign-in-rate-limited');
+
   await getField(page, t('auth.methods.phone')).fill(phoneNumber);
   const codeRequest = new Promise<Route>((resolve) => page.route('**/auth/request', resolve, { times: 1 }));
   await getButton(page, t('auth.sendCode')).click();

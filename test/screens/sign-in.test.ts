@@ -65,6 +65,16 @@ it('counts down before it offers a resend', async () => {
   expect(screen.queryByRole('button', { name: 'Resend code' })).toBeNull();
 });
 
+it('accepts an earlier code when a new one is refused by the rate limit', async () => {
+  server.handleRequest('requestCode', failWith(429, 'rate_limited', { retryAfterSec: 40 }));
+  await requestCode();
+
+  await pressButton('I already have a code');
+  await typeText('Verification code', '123456');
+
+  expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
+});
+
 it('keeps the number and offers a retry when the code cannot be delivered', async () => {
   server.handleRequest('requestCode', failWith(502, 'code_delivery_failed'));
 

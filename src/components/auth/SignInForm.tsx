@@ -18,7 +18,7 @@ export function SignInForm(): ReactNode {
   const [selectedMethod, setSelectedMethod] = useState<SignInMethod>('phone');
   const [identifiers, setIdentifiers] = useState({ phone: '', email: '' });
   const method = methods.includes(selectedMethod) ? selectedMethod : 'email';
-  const { error, clearError, submitIdentifier } = useIdentifierSubmission({
+  const { error, mayHaveCode, clearError, openCodeEntry, submitIdentifier } = useIdentifierSubmission({
     method,
     text: identifiers[method],
     requestCode,
@@ -56,6 +56,7 @@ export function SignInForm(): ReactNode {
         isLoading={requestCode.isPending}
         onPress={submitIdentifier}
       />
+      {mayHaveCode && <Button label={t('auth.haveCode')} variant="secondary" onPress={openCodeEntry} />}
     </>
   );
 }

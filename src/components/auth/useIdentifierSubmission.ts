@@ -2,6 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '@/services/api-error';
 import type { SignInMethod } from '@/types/api';
 import { getErrorMessage } from '@/utils/error-message';
 
@@ -15,22 +16,32 @@ interface SubmissionOptions {
 /** Requests a code for the identifier in `text`, and then opens `verifyPath`. */
 export function useIdentifierSubmission({ method, text, requestCode, verifyPath }: SubmissionOptions): {
   error: string | undefined;
+  /** The request failed, but it or an earlier one may have delivered a code. */
+  mayHaveCode: boolean;
   clearError: () => void;
+  openCodeEntry: () => void;
   submitIdentifier: () => void;
 } {
   const { t } = useTranslation();
   const [error, setError] = useState<string>();
+  const identifier = text.trim();
+  const mayHaveCode =
+    error !== undefined &&
+    (hasErrorCode(requestCode.error, 'rate_limited') || hasErrorCode(requestCode.error, 'timeout'));
+
+  function openCodeEntry(): void {
+    router.navigate({ pathname: verifyPath, params: { identifier } });
+  }
 
   function submitIdentifier(): void {
     if (requestCode.isPending) return;
-    const identifier = text.trim();
     if (!identifier) return setError(t(`auth.required.${method}`));
     setError(undefined);
     requestCode.mutate(identifier, {
-      onSuccess: () => router.push({ pathname: verifyPath, params: { identifier } }),
+      onSuccess: openCodeEntry,
       onError: (requestError) => setError(getErrorMessage(requestError)),
     });
   }
 
-  return { error, clearError: () => setError(undefined), submitIdentifier };
+  return { error, mayHaveCode, clearError: () => setError(undefined), openCodeEntry, submitIdentifier };
 }

@@ -17,7 +17,7 @@ export function IdentifierScreen(): ReactNode {
   const currentIdentifier = useIdentifier(method);
   const requestCode = useRequestIdentifierCode();
   const [text, setText] = useState('');
-  const { error, clearError, submitIdentifier } = useIdentifierSubmission({
+  const { error, mayHaveCode, clearError, openCodeEntry, submitIdentifier } = useIdentifierSubmission({
     method,
     text,
     requestCode,
@@ -53,6 +53,7 @@ export function IdentifierScreen(): ReactNode {
           clearError();
         }}
       />
+      {mayHaveCode && <Button label={t('auth.haveCode')} variant="secondary" onPress={openCodeEntry} />}
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ export const auth = {
   placeholders: { phone: '081 234 5678', email: 'name@example.com' },
   required: { phone: 'Enter your phone number', email: 'Enter your e-mail address' },
   sendCode: 'Send code',
+  haveCode: 'I already have a code',
   agreement: 'By continuing you accept our',
   communityRules: 'Community rules',
   and: 'and',

@@ -6,6 +6,7 @@ export const auth = {
   placeholders: { phone: '081 234 5678', email: 'name@example.com' },
   required: { phone: 'กรุณากรอกเบอร์โทรศัพท์', email: 'กรุณากรอกอีเมล' },
   sendCode: 'ขอรหัสยืนยัน',
+  haveCode: 'มีรหัสยืนยันแล้ว',
   agreement: 'เมื่อใช้งานต่อ ถือว่าคุณยอมรับ',
   communityRules: 'กติกาชุมชน',
   and: 'และ',
