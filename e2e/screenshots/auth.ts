@@ -39,7 +39,7 @@ defineScreenshots('sign-in and onboarding', async ({ t, language, openApp, captu
   await page.getByRole('button', { name: t('catalog.province') }).click();
   await captureScreen(page, 'province-picker');
 
-  await page.getByRole('searchbox').fill('Chiang Mai');
+  await page.getByRole('searchbox').fill(language === 'th' ? 'จ.เชียงใหม่' : 'Chiang Mai');
   await getOption(page, /เชียงใหม่|Chiang Mai/).click();
   await getField(page, t('profile.displayName')).fill('ปี่ ญู น้ำ ล้านนาไก่แจ้ฟาร์ม');
   await captureScreen(page, 'onboarding');

@@ -29,6 +29,11 @@ export function matchesQuery(names: string[], query: string): boolean {
   return names.some((name) => normalizeSearchText(name).includes(normalizedQuery));
 }
 
+/** Removes the words for chicken, breed and province, which Thai writes before a name. */
+export function removeCategoryPrefix(query: string): string {
+  return normalizeSearchText(query).replace(/^(ไก่|สายพันธุ์|พันธุ์|จังหวัด|จ\.)+/, '');
+}
+
 /** Returns the first character that can stand alone: not a Thai vowel or mark. */
 export function getInitial(name: string): string {
   return [...name.replace(/[\s\u0e2f-\u0e4e]/g, '')][0]?.toUpperCase() ?? '';

@@ -1,4 +1,4 @@
-import { countCharacters, getInitial, matchesQuery, parseNumber } from '@/utils/text';
+import { countCharacters, getInitial, matchesQuery, parseNumber, removeCategoryPrefix } from '@/utils/text';
 
 it.each(['๒.๕', '2,5', ' 2.5 '])('parses %j as 2.5', (text) => {
   expect(parseNumber(text)).toBe(2.5);
@@ -20,6 +20,15 @@ it.each([
   ['ปากน้ำ', 'ปากน\u0e4d\u0e49า'],
 ])('matches %s with the query %s', (name, query) => {
   expect(matchesQuery([name], query)).toBe(true);
+});
+
+it.each([
+  ['ไก่พันธุ์ เบตง', 'เบตง'],
+  [' จ.น่าน', 'น่าน'],
+  ['จังหวัดน่าน', 'น่าน'],
+  ['จันทบุรี', 'จันทบุรี'],
+])('removes the category prefix of %s', (query, expected) => {
+  expect(removeCategoryPrefix(query)).toBe(expected);
 });
 
 it('does not match an unrelated query', () => {

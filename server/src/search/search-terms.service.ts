@@ -23,8 +23,26 @@ interface CatalogName {
   isAlias: boolean;
 }
 
-function findCodes(names: CatalogName[], word: string): string[] {
-  return uniq(names.filter(({ text }) => text.includes(word)).map(({ code }) => code));
+/** Thai writes a category before a name, without a space: chicken or breed, province, and color. */
+const CATEGORY_PREFIXES = {
+  breed: /^(ไก่|สายพันธุ์|พันธุ์)+/,
+  province: /^(จังหวัด|จ\.)/,
+  // With a tone mark, it is another word.
+  color: /^สี(?![\u0e48-\u0e4b])/,
+};
+
+function isCategoryWord(word: string): boolean {
+  return Object.values(CATEGORY_PREFIXES).some((prefix) => word.replace(prefix, '') === '');
+}
+
+function removePrefix(word: string, prefix: RegExp): string {
+  return word.replace(prefix, '') || word;
+}
+
+/** Removes `prefix` only if no name contains the whole word: "ไก่ดำ" must not match every breed with "ดำ". */
+function findCodes(names: CatalogName[], word: string, prefix: RegExp): string[] {
+  const substring = names.some(({ text }) => text.includes(word)) ? word : removePrefix(word, prefix);
+  return uniq(names.filter(({ text }) => text.includes(substring)).map(({ code }) => code));
 }
 
 /** PostgreSQL normalizes all text here, because `normalize_search_text` is the only copy of the rules. */
@@ -46,7 +64,9 @@ export class SearchTermsService implements OnModuleInit {
       'SELECT DISTINCT normalize_search_text(word) AS word FROM unnest($1::text[]) word',
       [query.split(/\s+/)],
     );
-    return compact(rows.map(({ word }) => word)).map((word) => this.buildTerm(word));
+    const words = compact(rows.map(({ word }) => word));
+    const specificWords = words.filter((word) => !isCategoryWord(word));
+    return (specificWords.length > 0 ? specificWords : words).map((word) => this.buildTerm(word));
   }
 
   private buildTerm(word: string): SearchTerm {
@@ -55,8 +75,11 @@ export class SearchTermsService implements OnModuleInit {
     const isProvinceName = this.provinceNames.some(({ text }) => text === word);
     const breedNames = isProvinceName ? this.breedNames.filter(({ isAlias }) => !isAlias) : this.breedNames;
     return {
-      word,
-      codes: { breed: findCodes(breedNames, word), province: findCodes(this.provinceNames, word) },
+      word: removePrefix(word, CATEGORY_PREFIXES.color),
+      codes: {
+        breed: findCodes(breedNames, word, CATEGORY_PREFIXES.breed),
+        province: findCodes(this.provinceNames, word, CATEGORY_PREFIXES.province),
+      },
     };
   }
 

@@ -73,6 +73,35 @@ describe('text matching in a database with locale C', () => {
     expect(getItemIds(response)).toEqual([chicken.id]);
   });
 
+  it.each([
+    'ไก่ประดู่หางดำ',
+    'ไก่พันธุ์ประดู่หางดำ',
+    'สายพันธุ์ ประดู่หางดำ',
+    'จ.น่าน',
+    'จ. น่าน',
+    'จังหวัดน่าน',
+    'สีแดง',
+    'ไก่ สี แดง',
+  ])('ignores the category word in %s', async (query) => {
+    const owner = await createUser(app, { province: 'TH-55' });
+    const chicken = await insertChicken(app, owner, {
+      breed: 'pradu_hang_dam',
+      color: 'แดง',
+      province: 'TH-55',
+    });
+    await insertChicken(app, user, { breed: 'silkie', color: 'ขาว' });
+
+    const response = await user.get('/search/chickens', { query }).expect(200);
+
+    expect(getItemIds(response)).toEqual([chicken.id]);
+  });
+
+  it('keeps a category word that is part of a breed name', async () => {
+    await insertChicken(app, user, { breed: 'pradu_hang_dam' });
+
+    expect(getItemIds(await user.get('/search/chickens', { query: 'ไก่ดำ' }))).toEqual([]);
+  });
+
   it('distinguishes tone marks', async () => {
     await insertChicken(app, user, { name: 'ข้าว' });
 

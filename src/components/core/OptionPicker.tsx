@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { matchesQuery } from '@/utils/text';
+import { matchesQuery, removeCategoryPrefix } from '@/utils/text';
 import { OptionRow } from './OptionRow';
 import { SearchField } from './SearchField';
 import { Sheet, type SheetControlProps } from './Sheet';
@@ -26,13 +26,18 @@ interface OptionListProps {
   onSelect: (value: string) => void;
 }
 
+function filterOptions(options: PickerOption[], query: string): PickerOption[] {
+  const matchesText = ({ label, aliases = [] }: PickerOption, text: string): boolean =>
+    matchesQuery([label, ...aliases], text);
+  const text = options.some((option) => matchesText(option, query)) ? query : removeCategoryPrefix(query);
+  return options.filter((option) => option.isAlwaysListed || matchesText(option, text));
+}
+
 function OptionList({ options, value, onSelect }: OptionListProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const matchingOptions = options.filter(
-    ({ label, aliases = [], isAlwaysListed }) => isAlwaysListed || matchesQuery([label, ...aliases], query),
-  );
+  const matchingOptions = filterOptions(options, query);
   return (
     <>
       <SearchField value={query} onChangeText={setQuery} className="px-5 pb-1" />
