@@ -169,6 +169,18 @@ describe('proposal', () => {
     expect(await sendProposal()).not.toHaveProperty('supersedesId');
   });
 
+  it('repeats the clientId of a change whose response was lost', async () => {
+    const viewing = await renderCard();
+    await pressButton('Propose change');
+    server.handleRequest('proposeViewing', failWith(503, 'service_unavailable'));
+    server.handleRequest('getViewing', () => changeStatus(viewing, 'superseded'));
+    const { clientId } = await sendProposal();
+    await waitFor(() => expect(server.getRequests('getViewing')).not.toEqual([]));
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    expect((await sendProposal()).clientId).toBe(clientId);
+  });
+
   it('rejects a link that is not a map link', async () => {
     await renderProposal();
     await typeText('Map pin', 'https://example.com/farm');

@@ -13,10 +13,11 @@ export type ViewingProposal = Omit<ProposeViewingRequest, 'clientId'>;
 export function useProposeViewing(matchId: string): UseMutationResult<Viewing, Error, ViewingProposal> {
   const clientIds = useRef<Record<string, string>>({});
   return useMutation({
-    mutationFn: (proposal) => {
+    mutationFn: ({ supersedesId, ...proposal }) => {
       // A retry after a lost response must not create a second viewing, and an edited proposal must not be ignored.
+      // That retry may lack `supersedesId`, because the first request has superseded the viewing.
       const clientId = (clientIds.current[JSON.stringify(proposal)] ??= randomUUID());
-      return proposeViewing(matchId, { ...proposal, clientId });
+      return proposeViewing(matchId, { ...proposal, supersedesId, clientId });
     },
     meta: { isErrorShownByCaller: true },
     onError: () => invalidateQueries(queryKeys.viewings),
