@@ -11,10 +11,10 @@ export function generateBandNumbers(firstBandNumber: string, count: number): str
   );
 }
 
-/** Splits at a comma, a line break or a space after a digit, so that `KN 12 KN 15` is two band numbers. */
+/** Splits at commas and line breaks. Without any, it splits at a space after a digit, as in `KN 12 KN 15`. */
 export function parseBandNumbers(text: string): string[] {
-  return convertThaiDigits(text)
-    .replace(/(\d) /g, '$1,')
+  const list = convertThaiDigits(text).trim();
+  return (/[,\n]/.test(list) ? list : list.replace(/(\d) (?=.*\d)/g, '$1,'))
     .split(/[,\n]/)
     .map((bandNumber) => bandNumber.trim())
     .filter(Boolean);
