@@ -4,8 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countUnsentMessages } from '@/hooks/account/account-data';
-import { useUserId } from '@/hooks/account/useAccount';
+import { useCountUnsentMessages } from '@/hooks/account/useCountUnsentMessages';
 import { useExportData } from '@/hooks/account/useExportData';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { requestConfirmation } from '@/stores/confirmation-store';
@@ -27,11 +26,11 @@ export function ExportDataRow(): ReactNode {
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
-  const userId = useUserId();
+  const countUnsentMessages = useCountUnsentMessages();
   const signOut = useSignOut();
 
   async function confirmSignOut(): Promise<void> {
-    const unsentMessageCount = userId ? await countUnsentMessages(userId) : 0;
+    const unsentMessageCount = await countUnsentMessages();
     if (unsentMessageCount > 0) {
       const isConfirmed = await requestConfirmation({
         title: t('settings.signOutTitle'),

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { getDevice } from '@/device/device';
-import { isMessageEntry } from '@/outbox/outbox-entry';
 import { createOutboxStorage } from '@/outbox/outbox-storage';
 import { resetAccountStores } from '@/stores/persisted-stores';
 import { useSessionStore } from '@/stores/session-store';
@@ -11,11 +10,6 @@ import { queryKeys } from '../query/query-keys';
 export function clearAccountState(): void {
   resetAccountStores();
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== queryKeys.appConfig[0] });
-}
-
-/** Reads the storage, because the outbox does not run for a suspended user. */
-export async function countUnsentMessages(userId: string): Promise<number> {
-  return (await createOutboxStorage(userId).loadEntries()).filter(isMessageEntry).length;
 }
 
 async function removeAccountData(userId: string): Promise<void> {
