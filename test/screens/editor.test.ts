@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { useChickenDraftStore } from '@/stores/chicken-draft-store';
 import { device, server } from '../support/environment';
 import { failWith } from '../support/fake-server';
@@ -55,6 +56,37 @@ it('waits for a running upload and includes an edit made during the wait', async
     hatchDate: '2026-03-01',
     mediaIds: [chicken.media[0].id, media.id],
   });
+});
+
+it('keeps a photo that was added after the chicken was cached', async () => {
+  renderApp(`/chicken/${chicken.id}`);
+  await screen.findByLabelText('Edit chicken');
+  const media = [...chicken.media, buildMedia()];
+  server.handleRequest('getChicken', () => ({ ...chicken, media }));
+  await pressButton('Edit chicken');
+  await typeText('Name', 'Mook');
+
+  await pressButton('Save');
+
+  await screen.findByText('Saved Mook');
+  expect(getLastBody('updateChicken').mediaIds).toEqual(media.map(({ id }) => id));
+});
+
+it('closes after a save only once the screen above it has closed', async () => {
+  let finishSave;
+  const response = new Promise((resolve) => (finishSave = resolve));
+  server.handleRequest('updateChicken', () => response);
+  const app = renderEditScreen();
+  await typeText('Name', 'Mook');
+  await pressButton('Save');
+  act(() => router.push('/likes'));
+
+  finishSave({ ...chicken, name: 'Mook' });
+
+  await screen.findByText('Saved Mook');
+  expect(app.getPathname()).toBe('/likes');
+  act(() => router.back());
+  await waitFor(() => expect(app.getPathname()).toBe('/'));
 });
 
 it('asks before it saves without a failed upload', async () => {

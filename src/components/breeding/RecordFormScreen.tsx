@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
@@ -37,9 +36,8 @@ export function RecordFormScreen<Values extends FieldValues, Output, Result>(
 ): ReactNode {
   const { title, form, onSave, onSaved = navigateBack, deletion, children } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isDirty, isSubmitting } = form.formState;
-  const { disableGuard } = useUnsavedChangesGuard(isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(isDirty);
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function closeAfterRequest<Response>(
@@ -50,9 +48,7 @@ export function RecordFormScreen<Values extends FieldValues, Output, Result>(
     try {
       const response = await request;
       showToast('success', successMessage);
-      disableGuard();
-      // On a slow network, the user may have left before the response arrived.
-      if (navigation.isFocused()) closeScreen(response);
+      leaveScreen(() => closeScreen(response));
     } catch (error) {
       showSubmitError(form, error);
     }

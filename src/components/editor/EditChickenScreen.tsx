@@ -3,7 +3,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserId } from '@/hooks/account/useAccount';
-import { useChicken } from '@/hooks/chickens/useChicken';
+import { useFreshChicken } from '@/hooks/chickens/useFreshChicken';
 import { toChickenValues } from '@/utils/chicken-values';
 import { ChickenEditor } from './ChickenEditor';
 import { EditorFallback } from './EditorFallback';
@@ -13,8 +13,7 @@ export function EditChickenScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const userId = useUserId();
-  const query = useChicken(id);
-  const chicken = query.data;
+  const { query, chicken } = useFreshChicken(id);
   if (!chicken) return <EditorFallback title={t('editor.editTitle')} query={query} />;
   if (chicken.owner.id !== userId) return <Redirect href={`/chicken/${id}`} />;
 

@@ -39,16 +39,15 @@ export function useEditorActions(
   const { form, discardDraft } = draft;
   const [saveMode, setSaveMode] = useState<SaveMode>();
   const saveChicken = useSaveChicken(draft, { chickenId: chicken?.id, chickId });
-  const { disableGuard } = useUnsavedChangesGuard(draft.hasChanges, discardDraft);
+  const { leaveScreen } = useUnsavedChangesGuard(draft.hasChanges, discardDraft);
 
   function finishSave({ name }: Chicken, mode: SaveMode): void {
     discardDraft();
-    disableGuard();
     showToast('success', t(`editor.saved.${mode}`, { name }));
     // Chickens that are entered in a row are usually from one clutch.
     const { breed, breedOther, color, hatchDate, bloodline, isPublished } = form.getValues();
     if (mode === 'addAnother') onRestart({ breed, breedOther, color, hatchDate, bloodline, isPublished });
-    else navigateBack();
+    else leaveScreen(navigateBack);
   }
 
   function startSave(mode: SaveMode): void {
@@ -73,8 +72,7 @@ export function useEditorActions(
 
   function closeAfterDeletion(): void {
     discardDraft();
-    disableGuard();
-    router.dismissTo('/my-chickens');
+    leaveScreen(() => router.dismissTo('/my-chickens'));
   }
 
   return {

@@ -18,11 +18,10 @@ export function EditProfileScreen(): ReactNode {
   const profile = useAccount().data?.profile ?? undefined;
   const form = useProfileForm(profile);
   const saveProfile = useSaveProfile();
-  const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
 
   function closeForm(): void {
-    disableGuard();
-    navigateBack();
+    leaveScreen(navigateBack);
     showToast('success', t('common.saved'));
   }
 

@@ -30,15 +30,14 @@ export function ViewingForm({ header, match, supersededViewing }: ViewingFormPro
   const { getProvinceName } = useCatalog();
   const [defaultValues] = useState(() => getInitialValues(supersededViewing));
   const form = useForm({ resolver: zodResolver(buildViewingSchema()), mode: 'onTouched', defaultValues });
-  const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const proposeViewing = useProposeViewing(match.id);
   // If the other user ends the viewing while this form is open, the entered values become a new proposal.
   const canSupersede = supersededViewing?.status === 'proposed' || supersededViewing?.status === 'accepted';
   const supersedesId = canSupersede ? supersededViewing.id : undefined;
 
   function returnToChat(): void {
-    disableGuard();
-    router.dismissTo(`/chat/${match.id}`);
+    leaveScreen(() => router.dismissTo(`/chat/${match.id}`));
   }
 
   function showProposalError(error: Error): void {
