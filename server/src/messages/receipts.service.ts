@@ -43,6 +43,8 @@ function buildReceiptSql(kind: ReceiptKind): string {
     FROM matches WHERE id = :matchId AND :userId IN (user_a_id, user_b_id)`;
 }
 
+const SQL_BY_RECEIPT_KIND = { delivered: buildReceiptSql('delivered'), read: buildReceiptSql('read') };
+
 @Injectable()
 export class ReceiptsService {
   constructor(
@@ -57,7 +59,7 @@ export class ReceiptsService {
     kind: ReceiptKind,
     { matchId, messageId }: ReceiptRequest,
   ): Promise<void> {
-    const statement = prepareStatement(buildReceiptSql(kind), { userId, matchId, messageId });
+    const statement = prepareStatement(SQL_BY_RECEIPT_KIND[kind], { userId, matchId, messageId });
     const [row] = await runStatement<ReceiptRow>(this.manager, statement);
     if (!row) throw new NotFoundError('Match', matchId);
     if (row.sequence === null) throw new NotFoundError('Message', messageId);
