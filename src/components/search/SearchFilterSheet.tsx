@@ -9,24 +9,25 @@ import { AgeRangeFields } from './AgeRangeFields';
 interface SearchFilterSheetProps extends SheetControlProps {
   filters: SearchFilters;
   onChange: (filters: SearchFilters) => void;
+  /** Omitted while no filter is set. */
+  onReset?: () => void;
 }
 
 /** Each change applies at once, so the results load while the sheet is still open. */
-export function SearchFilterSheet({ filters, onChange, ...sheet }: SearchFilterSheetProps): ReactNode {
+export function SearchFilterSheet({
+  filters,
+  onChange,
+  onReset,
+  ...sheet
+}: SearchFilterSheetProps): ReactNode {
   const { t } = useTranslation();
-  const hasFilters = Object.values(filters).some((value) => value !== undefined);
   return (
     <Sheet
       {...sheet}
       title={t('discover.filters.title')}
       headerAction={
-        hasFilters && (
-          <Button
-            label={t('discover.filters.clear')}
-            variant="text"
-            size="small"
-            onPress={() => onChange({})}
-          />
+        onReset && (
+          <Button label={t('discover.filters.clear')} variant="text" size="small" onPress={onReset} />
         )
       }
     >

@@ -26,6 +26,7 @@ export function SearchScreen(): ReactNode {
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
   const filterCount = Object.values(filters).filter((value) => value !== undefined).length;
+  const resetFilters = filterCount > 0 ? (): void => setFilters({}) : undefined;
 
   const header = (
     <ScreenHeader>
@@ -70,7 +71,7 @@ export function SearchScreen(): ReactNode {
               query={query}
               filters={filters}
               onClearQuery={() => setText('')}
-              onResetFilters={filterCount > 0 ? () => setFilters({}) : undefined}
+              onResetFilters={resetFilters}
             />
           ) : (
             <BreedGrid onSelect={(breed) => setFilters({ breed })} />
@@ -78,6 +79,7 @@ export function SearchScreen(): ReactNode {
         </>
       )}
       <SearchFilterSheet
+        onReset={resetFilters}
         isOpen={filterSheet.isOpen}
         onClose={filterSheet.close}
         filters={filters}
