@@ -9,23 +9,6 @@ export function Skeleton({ className }: { className: string }): ReactNode {
   return <View className={clsx('bg-border', className)} />;
 }
 
-/** A column of equal blocks. */
-export function SkeletonRows({
-  className,
-  rowCount = 4,
-}: {
-  className: string;
-  rowCount?: number;
-}): ReactNode {
-  return (
-    <View className="gap-3">
-      {Array.from({ length: rowCount }, (_, index) => (
-        <Skeleton key={index} className={clsx('rounded-card', className)} />
-      ))}
-    </View>
-  );
-}
-
 interface SkeletonListProps {
   /** Gives the size and radius of each row's thumbnail. */
   thumbnailClassName: string;

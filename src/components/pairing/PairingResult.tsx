@@ -8,7 +8,7 @@ import { IconNote } from '@/components/breeding/IconNote';
 import { Icon } from '@/components/core/Icon';
 import { QueryFallback } from '@/components/core/QueryFallback';
 import { ScrollContainer } from '@/components/core/ScrollContainer';
-import { SkeletonRows } from '@/components/core/Skeleton';
+import { Skeleton } from '@/components/core/Skeleton';
 import { Text } from '@/components/core/Text';
 import { usePairingCheck } from '@/hooks/pedigree/usePairingCheck';
 import { formatCoefficient } from '@/utils/inbreeding';
@@ -24,7 +24,15 @@ export function PairingResult({ sireId, damId }: { sireId: string; damId: string
   if (!check) {
     return (
       <ScrollContainer>
-        <QueryFallback query={query} skeleton={<SkeletonRows className="h-40" rowCount={2} />} />
+        <QueryFallback
+          query={query}
+          skeleton={
+            <View className="gap-3">
+              <Skeleton className="h-40 rounded-card" />
+              <Skeleton className="h-40 rounded-card" />
+            </View>
+          }
+        />
       </ScrollContainer>
     );
   }
