@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 import { getLatestCode } from '../support/api';
 import { getButton, getField, getOption } from '../support/locators';
-import { defineScreenshots } from '../support/screenshots';
+import { defineScreenshots, rateLimitNextRequest } from '../support/screenshots';
 
 defineScreenshots('sign-in and onboarding', async ({ t, language, openApp, captureScreen }) => {
   const phoneNumber = language === 'th' ? '089 765 4321' : '089 765 4322';
@@ -13,9 +13,7 @@ defineScreenshots('sign-in and onboarding', async ({ t, language, openApp, captu
   await getButton(page, t('auth.sendCode')).click();
   await captureScreen(page, 'sign-in-error');
 
-  // The development server has no resend delay, so the response is replaced.
-  const rateLimitResponse = { status: 429, json: { code: 'rate_limited', retryAfterSec: 40 } };
-  await page.route('**/auth/request', (route) => route.fulfill(rateLimitResponse), { times: 1 });
+  await rateLimitNextRequest(page, '/auth/request');
   await getField(page, t('auth.methods.phone')).fill('081 234 5678');
   await getButton(page, t('auth.sendCode')).click();
   await captureScreen(page, 'sign-in-rate-limited');

@@ -2,7 +2,12 @@ import { API_URL } from '../support/addresses';
 import { createChicken, createMatchedUsers, createUser, uploadPhoto } from '../support/api';
 import { typeAndSend } from '../support/chat';
 import { getButton, getField, getOption, getText, openTab } from '../support/locators';
-import { captureLoadingAndError, captureOffline, defineScreenshots } from '../support/screenshots';
+import {
+  captureLoadingAndError,
+  captureOffline,
+  defineScreenshots,
+  rateLimitNextRequest,
+} from '../support/screenshots';
 
 const LONGEST_NAME = 'ฟาร์มไก่เหลืองหางขาวลุ่มน้ำปิง';
 
@@ -65,6 +70,14 @@ defineScreenshots('sign-out with an unsent message', async ({ t, language, openA
   await openTab(page, t('common.tabs.profile'));
   await getButton(page, t('settings.signOut')).click();
   await captureScreen(page, 'sign-out-unsent-messages');
+});
+
+defineScreenshots('rate-limited e-mail change', async ({ t, language, openApp, captureScreen }) => {
+  const page = await openApp(await createUser({ language }), '/settings/identifier?method=email');
+  await rateLimitNextRequest(page, '/me/identifiers/request');
+  await getField(page, t('auth.methods.email')).fill('farm@example.com');
+  await getButton(page, t('auth.sendCode')).click();
+  await captureScreen(page, 'change-email-rate-limited');
 });
 
 defineScreenshots('blocked users', async (context) => {

@@ -81,3 +81,9 @@ export async function captureLoadingAndError({ t, captureScreen }, page, apiPath
   await captureScreen(page, `${name}-error`);
   await page.unrouteAll();
 }
+
+/** The development server has no resend delay, so this replaces the response. */
+export function rateLimitNextRequest(page, apiPath) {
+  const response = { status: 429, json: { code: 'rate_limited', retryAfterSec: 40 } };
+  return page.route(API_URL + apiPath, (route) => route.fulfill(response), { times: 1 });
+}
