@@ -100,7 +100,7 @@ it('downloads the chats one at a time on start, and reports each as delivered', 
   expect(concurrentCounts).toEqual([1, 1, 1]);
 });
 
-it('leads a user without a chicken from the empty list to the editor', async () => {
+it('opens the editor from the empty list for a user without a chicken', async () => {
   const app = renderApp('/matches');
 
   await pressButton('Add a chicken');
